@@ -1,0 +1,121 @@
+//! Every error that the API returns.
+
+use axum::http::StatusCode;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+pub type ApiResult<T> = Result<T, ApiError>;
+
+/// The cause of a refusal: a stable `code` and its figures.
+// A variant's name is its code and its fields are its figures. utoipa ignores
+// `rename_all_fields`, so each variant with figures has its own `rename_all`.
+#[derive(Debug, thiserror::Error, Serialize, ToSchema)]
+#[serde(tag = "code", rename_all = "snake_case")]
+pub enum ApiError {
+    // Any route
+    #[error("the request is malformed: {reason}")]
+    MalformedRequest {
+        #[serde(skip)]
+        reason: String,
+    },
+    #[error("`{field}` is invalid: {reason}")]
+    InvalidField {
+        #[serde(skip)]
+        field: String,
+        #[serde(skip)]
+        reason: String,
+    },
+    #[error("the bearer token is missing, invalid or expired")]
+    Unauthorized,
+    #[error("the caller's role does not allow this request")]
+    Forbidden,
+    #[error("the resource does not exist")]
+    NotFound,
+    #[error("the route does not support this method")]
+    MethodNotAllowed,
+    #[error("`version` is stale; the current version is {current_version}")]
+    #[serde(rename_all = "camelCase")]
+    VersionConflict {
+        current_version: i32,
+        /// The name of the person who saved the current version.
+        #[schema(required)]
+        edited_by_name: Option<String>,
+    },
+    #[error("the client id was already used with other content")]
+    ClientIdReused,
+    #[error("the limit of {limit} records of this kind is reached")]
+    LimitReached { limit: i64 },
+    #[error("the request body is too large")]
+    BodyTooLarge,
+    #[error("too many requests; retry in {retry_after_seconds} s")]
+    #[serde(rename_all = "camelCase")]
+    RateLimited { retry_after_seconds: i64 },
+    #[error("the email could not be sent")]
+    EmailNotSent,
+    #[error("the service is temporarily unavailable")]
+    ServiceUnavailable,
+    #[error("internal server error")]
+    Internal {
+        #[serde(skip)]
+        cause: anyhow::Error,
+    },
+
+    // Sign-in and profile
+    #[error("the code is wrong; {remaining_attempt_count} attempts remain")]
+    #[serde(rename_all = "camelCase")]
+    WrongCode { remaining_attempt_count: i32 },
+    #[error("the address has no valid code; request a new one")]
+    CodeExpired,
+    #[error("too many wrong codes; request a new one")]
+    TooManyAttempts,
+    #[error("a code was just sent; retry in {retry_after_seconds} s")]
+    #[serde(rename_all = "camelCase")]
+    CodeAlreadySent { retry_after_seconds: i64 },
+    #[error("the address reached its daily limit of wrong codes; retry in {retry_after_seconds} s")]
+    #[serde(rename_all = "camelCase")]
+    SignInLocked { retry_after_seconds: i64 },
+    #[error("the image is not a JPEG, PNG or WebP file within the size limits")]
+    InvalidImage,
+    #[error("the request applies only to a group, not to a Personal space")]
+    GroupRequired,
+}
+
+impl ApiError {
+    /// `field` is the JSON path in the request, such as `lines[0].accountId`.
+    pub fn invalid_field(field: impl Into<String>, reason: impl Into<String>) -> Self {
+        Self::InvalidField {
+            field: field.into(),
+            reason: reason.into(),
+        }
+    }
+
+    /// A rule violation is 422 unless it is listed here.
+    pub fn get_status(&self) -> StatusCode {
+        match self {
+            Self::MalformedRequest { .. } => StatusCode::BAD_REQUEST,
+            Self::Unauthorized => StatusCode::UNAUTHORIZED,
+            Self::Forbidden => StatusCode::FORBIDDEN,
+            Self::NotFound => StatusCode::NOT_FOUND,
+            Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
+            Self::VersionConflict { .. } => StatusCode::CONFLICT,
+            Self::BodyTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
+            Self::RateLimited { .. }
+            | Self::TooManyAttempts
+            | Self::CodeAlreadySent { .. }
+            | Self::SignInLocked { .. } => StatusCode::TOO_MANY_REQUESTS,
+            Self::Internal { .. } => StatusCode::INTERNAL_SERVER_ERROR,
+            Self::EmailNotSent => StatusCode::BAD_GATEWAY,
+            Self::ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,
+            _ => StatusCode::UNPROCESSABLE_ENTITY,
+        }
+    }
+
+    /// The request field at which the app shows the message.
+    pub fn get_field(&self) -> Option<&str> {
+        match self {
+            Self::InvalidField { field, .. } => Some(field),
+            Self::WrongCode { .. } | Self::CodeExpired => Some("code"),
+            _ => None,
+        }
+    }
+}

@@ -1,0 +1,31 @@
+use std::sync::Arc;
+
+use sqlx::PgPool;
+
+use crate::{auth::token::TokenKeys, clock::Clock, config::Config, mail::Mailer};
+
+#[derive(Clone)]
+pub struct AppState {
+    pub pool: PgPool,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub config: Arc<Config>,
+    pub token_keys: Arc<TokenKeys>,
+}
+
+impl AppState {
+    pub fn new(
+        config: Config,
+        pool: PgPool,
+        clock: Arc<dyn Clock>,
+        mailer: Arc<dyn Mailer>,
+    ) -> anyhow::Result<Self> {
+        Ok(Self {
+            pool,
+            clock,
+            mailer,
+            token_keys: Arc::new(TokenKeys::from_secret(&config.jwt_secret)?),
+            config: Arc::new(config),
+        })
+    }
+}
