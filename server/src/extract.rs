@@ -24,10 +24,10 @@ impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for Json<T> {
             if error.inner().is_data() {
                 build_field_error(&error)
             } else {
-                build_malformed_error(error)
+                ApiError::malformed_request(error)
             }
         })?;
-        deserializer.end().map_err(build_malformed_error)?;
+        deserializer.end().map_err(ApiError::malformed_request)?;
         Ok(Self(value))
     }
 }
@@ -52,7 +52,10 @@ impl<T: DeserializeOwned, S: Send + Sync> FromRequestParts<S> for Query<T> {
             .find_map(|error| {
                 error.downcast_ref::<serde_path_to_error::Error<serde::de::value::Error>>()
             })
-            .map_or_else(|| build_malformed_error(&rejection), build_field_error)),
+            .map_or_else(
+                || ApiError::malformed_request(&rejection),
+                build_field_error,
+            )),
         }
     }
 }
@@ -77,14 +80,8 @@ impl From<BytesRejection> for ApiError {
         if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
             Self::BodyTooLarge
         } else {
-            build_malformed_error(rejection)
+            ApiError::malformed_request(rejection)
         }
-    }
-}
-
-fn build_malformed_error(reason: impl Display) -> ApiError {
-    ApiError::MalformedRequest {
-        reason: reason.to_string(),
     }
 }
 

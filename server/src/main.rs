@@ -1,9 +1,16 @@
-use std::{env, net::SocketAddr, sync::Arc, time::Duration};
+use std::{env, io, net::SocketAddr, sync::Arc, time::Duration};
 
 use anyhow::{Context, bail};
-use kaha_server::{clock::SystemClock, config::Config, mail::SmtpMailer, router, state::AppState};
-use sqlx::postgres::PgPoolOptions;
+use axum::serve::ListenerExt;
+use kaha_server::{
+    clock::SystemClock, config::Config, jobs, mail::SmtpMailer, router, state::AppState,
+};
+use sqlx::{PgPool, postgres::PgPoolOptions};
 use tokio::net::TcpListener;
+use tracing_subscriber::EnvFilter;
+
+const DATABASE_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+const DEFAULT_LOG_FILTER: &str = "warn,kaha_server=info";
 
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
@@ -19,18 +26,72 @@ async fn main() -> anyhow::Result<()> {
 
 async fn serve_api() -> anyhow::Result<()> {
     let config = Config::from_variables(|name| env::var(name).ok())?;
-    tracing_subscriber::fmt().json().init();
+    start_logging();
+    let mailer = SmtpMailer::new(&config)?;
+    let pool = open_database(&config).await?;
+    let listener = TcpListener::bind(config.bind_address)
+        .await
+        .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
+    let shutdown_signal = listen_for_shutdown()?;
+    tracing::info!(address = %listener.local_addr()?, "listening");
 
+    let state = AppState::new(config, pool, Arc::new(SystemClock), Arc::new(mailer))?;
+    let mut scheduler = jobs::start_scheduler(state.clone()).await?;
+    let service = router::build_router(state).into_make_service_with_connect_info::<SocketAddr>();
+    let listener = listener.tap_io(|stream| {
+        if let Err(error) = stream.set_nodelay(true) {
+            tracing::warn!(%error, "cannot set TCP_NODELAY");
+        }
+    });
+    axum::serve(listener, service)
+        .with_graceful_shutdown(shutdown_signal)
+        .await?;
+
+    scheduler.shutdown().await?;
+    tracing::info!("stopped");
+    Ok(())
+}
+
+fn start_logging() {
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into());
+    tracing_subscriber::fmt()
+        .json()
+        .flatten_event(true)
+        .with_span_list(false)
+        .with_env_filter(filter)
+        .init();
+}
+
+async fn open_database(config: &Config) -> anyhow::Result<PgPool> {
     let pool = PgPoolOptions::new()
-        .acquire_timeout(Duration::from_secs(3))
+        .max_connections(config.database_pool_size.get())
+        .acquire_timeout(DATABASE_ACQUIRE_TIMEOUT)
         .connect(&config.database_url)
         .await
         .context("cannot connect to DATABASE_URL")?;
     sqlx::migrate!().run(&pool).await?;
+    Ok(pool)
+}
 
-    let mailer = SmtpMailer::new(&config)?;
-    let listener = TcpListener::bind(config.bind_address).await?;
-    let state = AppState::new(config, pool, Arc::new(SystemClock), Arc::new(mailer))?;
-    let service = router::build_router(state).into_make_service_with_connect_info::<SocketAddr>();
-    Ok(axum::serve(listener, service).await?)
+/// The returned future resolves on SIGINT or SIGTERM.
+#[cfg(unix)]
+fn listen_for_shutdown() -> io::Result<impl Future<Output = ()>> {
+    use tokio::signal::unix::{SignalKind, signal};
+
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+    Ok(async move {
+        tokio::select! {
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+    })
+}
+
+#[cfg(windows)]
+fn listen_for_shutdown() -> io::Result<impl Future<Output = ()>> {
+    let mut interrupt = tokio::signal::windows::ctrl_c()?;
+    Ok(async move {
+        interrupt.recv().await;
+    })
 }

@@ -25,6 +25,22 @@ pub struct Problem {
     field: Option<String>,
 }
 
+impl ApiError {
+    pub fn malformed_request(reason: impl ToString) -> Self {
+        Self::MalformedRequest {
+            reason: reason.to_string(),
+        }
+    }
+
+    /// For logs: unlike `Display`, it includes the cause of an internal error.
+    pub fn describe_cause(&self) -> String {
+        match self {
+            Self::Internal { cause } => cause.to_string(),
+            other => other.to_string(),
+        }
+    }
+}
+
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
         if let Self::Internal { cause } = &self {

@@ -2,17 +2,22 @@ use axum::Router;
 use utoipa::openapi::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 
-use crate::{error::ApiError, openapi, state::AppState};
+use crate::{error::ApiError, middleware::add_middleware, openapi, state::AppState};
 
 fn collect_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::with_openapi(openapi::build_base_document()).merge(crate::health::routes())
+    OpenApiRouter::with_openapi(openapi::build_base_document())
+        .merge(crate::auth::routes())
+        .merge(crate::health::routes())
+        .merge(crate::spaces::routes())
+        .merge(crate::time_zone::routes())
+        .merge(crate::users::routes())
 }
 
 pub fn build_router(state: AppState) -> Router {
-    Router::from(collect_routes())
+    let router = Router::from(collect_routes())
         .fallback(async || ApiError::NotFound)
-        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed)
-        .with_state(state)
+        .method_not_allowed_fallback(async || ApiError::MethodNotAllowed);
+    add_middleware(router, &state).with_state(state)
 }
 
 pub fn build_openapi() -> OpenApi {

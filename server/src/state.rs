@@ -2,7 +2,9 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
-use crate::{auth::token::TokenKeys, clock::Clock, config::Config, mail::Mailer};
+use crate::{
+    auth::token::TokenKeys, clock::Clock, config::Config, mail::Mailer, rate_limit::RateLimits,
+};
 
 #[derive(Clone)]
 pub struct AppState {
@@ -10,6 +12,7 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub config: Arc<Config>,
+    pub rate_limits: Arc<RateLimits>,
     pub token_keys: Arc<TokenKeys>,
 }
 
@@ -24,6 +27,7 @@ impl AppState {
             pool,
             clock,
             mailer,
+            rate_limits: Arc::new(RateLimits::new(&config)),
             token_keys: Arc::new(TokenKeys::from_secret(&config.jwt_secret)?),
             config: Arc::new(config),
         })

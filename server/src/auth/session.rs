@@ -57,3 +57,20 @@ pub async fn create_session(
     .await?;
     Ok(state.token_keys.sign_token(session_id)?)
 }
+
+pub async fn delete_session(executor: impl PgExecutor<'_>, session_id: Uuid) -> ApiResult<()> {
+    sqlx::query!("DELETE FROM sessions WHERE id = $1", session_id)
+        .execute(executor)
+        .await?;
+    Ok(())
+}
+
+pub async fn delete_expired_sessions(state: &AppState) -> ApiResult<()> {
+    sqlx::query!(
+        "DELETE FROM sessions WHERE expires_at <= $1",
+        state.clock.now()
+    )
+    .execute(&state.pool)
+    .await?;
+    Ok(())
+}

@@ -1,10 +1,15 @@
 use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::{GroupPurpose, SpaceKind};
-use crate::{error::ApiResult, membership::Role};
+use super::{GroupPurpose, Space, SpaceKind};
+use crate::{
+    error::{ApiError, ApiResult},
+    membership::Role,
+};
+
+const MAX_GROUPS_PER_USER: i64 = 50;
 
 pub struct NewSpace<'a> {
     pub id: Uuid,
@@ -51,6 +56,7 @@ pub async fn activate_membership(
     role: Role,
     now: DateTime<Utc>,
 ) -> ApiResult<Uuid> {
+    check_group_limit(connection, space_id, user_id).await?;
     let person_id = sqlx::query_scalar!(
         "INSERT INTO people (space_id, id, user_id, created_at) VALUES ($1, $2, $3, $4)
          ON CONFLICT (user_id, space_id) DO UPDATE SET user_id = excluded.user_id
@@ -77,4 +83,63 @@ pub async fn activate_membership(
     .execute(connection)
     .await?;
     Ok(person_id)
+}
+
+async fn check_group_limit(
+    connection: &mut PgConnection,
+    space_id: Uuid,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    let other_group_count = sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM memberships JOIN spaces ON spaces.id = space_id
+           WHERE user_id = $1 AND space_id <> $2 AND status = 'active' AND kind = 'group'"#,
+        user_id,
+        space_id,
+    )
+    .fetch_one(connection)
+    .await?;
+    if other_group_count >= MAX_GROUPS_PER_USER {
+        return Err(ApiError::LimitReached {
+            limit: MAX_GROUPS_PER_USER,
+        });
+    }
+    Ok(())
+}
+
+/// Returns the spaces in which the user is an active member; with `space_id`, only that one.
+pub async fn load_spaces(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    space_id: Option<Uuid>,
+) -> ApiResult<Vec<Space>> {
+    let query = sqlx::query_as!(
+        Space,
+        r#"SELECT id, kind AS "kind: SpaceKind", name, purpose AS "purpose: GroupPurpose",
+                  time_zone, version, role AS "role: Role", person_id
+           FROM memberships JOIN spaces ON spaces.id = space_id
+           WHERE user_id = $1 AND status = 'active' AND ($2::uuid IS NULL OR space_id = $2)
+           ORDER BY kind, joined_at, name, id"#,
+        user_id,
+        space_id,
+    );
+    Ok(query.fetch_all(executor).await?)
+}
+
+pub(super) async fn load_version_conflict(
+    executor: impl PgExecutor<'_>,
+    space_id: Uuid,
+) -> ApiResult<ApiError> {
+    let row = sqlx::query!(
+        r#"SELECT version, editor.name AS "edited_by_name?" FROM spaces
+           LEFT JOIN person_summaries AS editor ON editor.space_id = spaces.id AND editor.id = edited_by
+           WHERE spaces.id = $1"#,
+        space_id,
+    )
+    .fetch_optional(executor)
+    .await?
+    .ok_or(ApiError::NotFound)?;
+    Ok(ApiError::VersionConflict {
+        current_version: row.version,
+        edited_by_name: row.edited_by_name,
+    })
 }
