@@ -1,0 +1,159 @@
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {AccessibilityInfo, Animated, Easing, StyleSheet} from 'react-native';
+import {
+  animationFunctions,
+  Notifier,
+  NotifierRoot,
+  type Offsets,
+} from 'react-native-notifier';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {palettes} from '../../constants/colors';
+import {radii, sizes, spacing} from '../../constants/dimensions';
+import {ColorSchemeContext, useTheme} from '../../hooks/useTheme';
+import {Button} from '../atoms/Button';
+import {Row} from '../atoms/Row';
+import {Text} from '../atoms/Text';
+
+const DEFAULT_DURATION_MS = 4000;
+/** Clears the tab bar with its add button, and a screen's footer button. */
+const BOTTOM_OFFSET = sizes.tabBar + sizes.addButtonOverhang + spacing.sm;
+
+export interface SnackbarOptions {
+  message: string;
+  /** Adds a button and a bar that counts down `durationMs`. */
+  action?: {label: string; onPress: () => void};
+  durationMs?: number;
+}
+
+interface SnackbarProps extends SnackbarOptions {
+  durationMs: number;
+  /** Holds the keyboard's height. */
+  offsets: Offsets;
+  hide: () => void;
+}
+
+function CountdownBar({durationMs}: {durationMs: number}): ReactElement {
+  const {colors} = useTheme();
+  const [scaleX] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    const countdown = Animated.timing(scaleX, {
+      toValue: 0,
+      duration: durationMs,
+      easing: Easing.linear,
+      useNativeDriver: true,
+    });
+    countdown.start();
+    return () => countdown.stop();
+  }, [scaleX, durationMs]);
+
+  return (
+    <Animated.View
+      style={[
+        styles.countdown,
+        {backgroundColor: colors.link, transform: [{scaleX}]},
+      ]}
+    />
+  );
+}
+
+function Snackbar({
+  message,
+  action,
+  durationMs,
+  offsets,
+  hide,
+}: SnackbarProps): ReactElement {
+  const inverseScheme = useTheme().scheme === 'dark' ? 'light' : 'dark';
+  const {brandSoft} = palettes[inverseScheme].background;
+  const hasActionRun = useRef(false);
+
+  // The button stays pressable during the closing animation.
+  function runActionOnce(): void {
+    if (!hasActionRun.current) {
+      hasActionRun.current = true;
+      hide();
+      action?.onPress();
+    }
+  }
+
+  return (
+    <ColorSchemeContext value={inverseScheme}>
+      <Row
+        gap="md"
+        style={[
+          styles.snackbar,
+          {backgroundColor: brandSoft, marginBottom: offsets.bottom},
+        ]}>
+        <Text fill role="status" style={styles.message}>
+          {message}
+        </Text>
+        {action ? (
+          <>
+            <Button
+              variant="text"
+              label={action.label}
+              onPress={runActionOnce}
+            />
+            <CountdownBar durationMs={durationMs} />
+          </>
+        ) : null}
+      </Row>
+    </ColorSchemeContext>
+  );
+}
+
+export function SnackbarHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <NotifierRoot
+      position="bottom"
+      // An offset inside the snackbar would take the touches of the tab bar.
+      containerStyle={{bottom: insets.bottom + BOTTOM_OFFSET}}
+      ignoreSafeAreaInsets
+      ignoreKeyboard={false}
+      animationFunction={animationFunctions.fadeInOut}
+      swipeDirection="horizontal"
+      idStrategy="random"
+      queueMode="reset"
+      hideOnPress={false}
+    />
+  );
+}
+
+/** Shows a snackbar in place of the current one. */
+export function showSnackbar({
+  durationMs = DEFAULT_DURATION_MS,
+  ...options
+}: SnackbarOptions): void {
+  AccessibilityInfo.announceForAccessibility(options.message);
+  Notifier.showNotification({
+    Component: Snackbar,
+    componentProps: {...options, durationMs},
+    duration: durationMs,
+  });
+}
+
+export function hideSnackbar(): void {
+  Notifier.clearQueue(true);
+}
+
+const styles = StyleSheet.create({
+  snackbar: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.field,
+    overflow: 'hidden',
+  },
+  message: {paddingVertical: spacing.md},
+  countdown: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    transformOrigin: 'left',
+  },
+});
