@@ -44,7 +44,10 @@ async fn serve_api() -> anyhow::Result<()> {
         }
     });
     axum::serve(listener, service)
-        .with_graceful_shutdown(shutdown_signal)
+        .with_graceful_shutdown(async {
+            shutdown_signal.await;
+            tracing::info!("stopping");
+        })
         .await?;
 
     scheduler.shutdown().await?;

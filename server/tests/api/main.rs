@@ -3,3 +3,7 @@
 pub mod support;
 
 mod operation;
+mod process;
+mod profile;
+mod sign_in;
+mod spaces;
