@@ -1,0 +1,54 @@
+import type {RequestError} from '../../api/requestError';
+import type {Operation, QueuedOperation} from './types';
+
+export function isUnsent({status}: QueuedOperation): boolean {
+  return status !== 'acknowledged';
+}
+
+/** The unsent operations whose ids occur in the arguments of `operation`. */
+export function listDependencyIds(
+  operation: Operation,
+  queue: QueuedOperation[],
+): string[] {
+  const argsText = JSON.stringify(operation.request.args);
+  return queue
+    .filter(isUnsent)
+    .map(({id}) => id)
+    .filter(id => id !== operation.id && argsText.includes(id));
+}
+
+/** The first queued operation that waits for no other. A refusal blocks only its dependents. */
+export function findNextOperation(
+  queue: QueuedOperation[],
+): QueuedOperation | undefined {
+  const unsentIds = new Set(queue.filter(isUnsent).map(({id}) => id));
+  return queue.find(
+    ({status, dependsOn}) =>
+      status === 'queued' && !dependsOn.some(id => unsentIds.has(id)),
+  );
+}
+
+/** The operations, such as a receipt upload, that mean nothing without the entry `entryId`. */
+export function listAttachmentIds(
+  entryId: string,
+  queue: QueuedOperation[],
+): string[] {
+  return queue
+    .filter(
+      ({preview, request}) =>
+        Object.keys(preview).length === 0 &&
+        JSON.stringify(request.args).includes(entryId),
+    )
+    .map(({id}) => id);
+}
+
+/** Whether sending the same request again could succeed. */
+export function isTransient({code, status}: RequestError): boolean {
+  return (
+    status === null ||
+    status >= 500 ||
+    status === 408 ||
+    status === 429 ||
+    code === 'unexpected_response'
+  );
+}

@@ -1,0 +1,67 @@
+import type {RequestError} from '../../api/requestError';
+import type {api} from '../../api/generated';
+
+type Endpoints = typeof api.endpoints;
+
+export type MutationName = {
+  [Name in keyof Endpoints]: Endpoints[Name] extends {useMutation: unknown}
+    ? Name
+    : never;
+}[keyof Endpoints];
+
+/** A generated mutation with its arguments, which must survive JSON. */
+export type OperationRequest = {
+  [Name in MutationName]: {
+    endpoint: Name;
+    args: Endpoints[Name]['Types']['QueryArg'];
+  };
+}[MutationName];
+
+export interface AccountDelta {
+  accountId: string;
+  /** Positive for money in. */
+  deltaCentavos: number;
+}
+
+/** How the operation appears on this device until the server's data includes it. */
+export interface OperationPreview {
+  accountDeltas?: AccountDelta[];
+}
+
+/** The screen that Edit opens in Needs attention. It must submit the same `id` again. */
+export interface EditRoute {
+  name: string;
+  params?: object;
+}
+
+export interface Operation {
+  /** The client id of the record that the request creates. */
+  id: string;
+  spaceId: string;
+  request: OperationRequest;
+  preview: OperationPreview;
+  editRoute?: EditRoute;
+}
+
+export interface QueuedOperation extends Operation {
+  /** `acknowledged` lasts until every cached figure reflects the operation. */
+  status: 'queued' | 'acknowledged' | 'refused';
+  /** Kept here because Needs attention outlives the membership. */
+  spaceName: string;
+  /** The ids of earlier operations that the request refers to. */
+  dependsOn: string[];
+  /** The first Save. A correction keeps it, because the money moved then. */
+  savedAtMs: number;
+  /** The latest Save, which starts the Undo period. */
+  submittedAtMs: number;
+  /** True once the server may have received the request. */
+  isAttempted: boolean;
+  /** The status then describes the request that deletes the entry. */
+  isUndone: boolean;
+  error?: RequestError;
+}
+
+export type SubmitResult =
+  | {status: 'saved'; response: unknown}
+  | {status: 'pending'}
+  | {status: 'refused'; error: RequestError};

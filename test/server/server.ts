@@ -1,0 +1,30 @@
+import {setupServer} from 'msw/native';
+
+import {
+  handle,
+  requestLog,
+  type ArgsOf,
+  type EndpointName,
+  type Resolver,
+} from './endpoint';
+import {identityHandlers} from './handlers/identity';
+
+/** The in-memory server. It stores and returns records; the real server's tests cover the rules. */
+export const server = setupServer(...identityHandlers);
+
+/** Replaces the endpoint's handler until the end of the test. */
+export function mockEndpoint<Name extends EndpointName>(
+  name: Name,
+  resolve: Resolver<Name>,
+): void {
+  server.use(handle(name, resolve));
+}
+
+/** The arguments of each request that the endpoint has received in this test. */
+export function listRequests<Name extends EndpointName>(
+  name: Name,
+): ArgsOf<Name>[] {
+  return requestLog
+    .filter(request => request.name === name)
+    .map(request => request.args as ArgsOf<Name>);
+}
