@@ -78,6 +78,27 @@ pub enum ApiError {
     InvalidImage,
     #[error("the request applies only to a group, not to a Personal space")]
     GroupRequired,
+
+    // Members and invites
+    #[error("the group's last manager cannot leave, be removed or be demoted")]
+    LastManager,
+    #[error("the group has other members")]
+    GroupHasMembers,
+    #[error("the address belongs to an active member")]
+    AlreadyMember,
+    #[error("the invite does not exist, has expired, or was used or revoked")]
+    InviteInvalid,
+    #[error("the invite was sent to an address other than the caller's")]
+    InviteForOtherEmail,
+    #[error("the caller must set a nickname before joining a group")]
+    NicknameRequired,
+    #[error("the request applies only to a person with no account")]
+    PersonHasAccount,
+    #[error("the two people have loans with each other, or records that cannot be merged")]
+    LinkConflict,
+    #[error("`successorIds` has no active member of the group {space_id}")]
+    #[serde(rename_all = "camelCase")]
+    SuccessorRequired { space_id: uuid::Uuid },
 }
 
 impl ApiError {

@@ -16,6 +16,10 @@ pub async fn run_jobs(state: &AppState) {
         "delete_expired_sessions",
         crate::auth::session::delete_expired_sessions(state).await,
     );
+    log_failure(
+        "delete_expired_invites",
+        crate::invites::store::delete_expired_invites(state).await,
+    );
 }
 
 /// A failure does not stop the other jobs, and the next run retries it.

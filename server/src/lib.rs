@@ -1,5 +1,7 @@
 //! Kaha's HTTP API.
 
+pub mod account_deletion;
+pub mod activity;
 pub mod auth;
 pub mod blocking;
 pub mod clock;
@@ -8,11 +10,14 @@ pub mod error;
 pub mod extract;
 pub mod health;
 pub mod images;
+pub mod invites;
 pub mod jobs;
 pub mod mail;
+pub mod members;
 pub mod membership;
 pub mod middleware;
 pub mod openapi;
+pub mod people;
 pub mod person_summary;
 pub mod problem;
 pub mod rate_limit;

@@ -6,8 +6,13 @@ use crate::{error::ApiError, middleware::add_middleware, openapi, state::AppStat
 
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(openapi::build_base_document())
+        .merge(crate::account_deletion::routes())
+        .merge(crate::activity::routes())
         .merge(crate::auth::routes())
         .merge(crate::health::routes())
+        .merge(crate::invites::routes())
+        .merge(crate::members::routes())
+        .merge(crate::people::routes())
         .merge(crate::spaces::routes())
         .merge(crate::time_zone::routes())
         .merge(crate::users::routes())

@@ -21,14 +21,86 @@ const injectedRtkApi = api.injectEndpoints({
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/invites/${encodeURIComponent(String(queryArg.token))}`,
+      }),
+    }),
+    acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/invites/${encodeURIComponent(String(queryArg.token))}/accept`,
+        method: "POST",
+      }),
+    }),
+    getInvitePage: build.query<GetInvitePageApiResponse, GetInvitePageApiArg>({
+      query: (queryArg) => ({
+        url: `/join/${encodeURIComponent(String(queryArg.token))}`,
+      }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
+    }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "DELETE",
+        params: {
+          successorIds: queryArg.successorIds,
+        },
+      }),
     }),
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
       query: (queryArg) => ({
         url: `/me`,
         method: "PATCH",
         body: queryArg.profileUpdate,
+      }),
+    }),
+    getDeletionPlan: build.query<
+      GetDeletionPlanApiResponse,
+      GetDeletionPlanApiArg
+    >({
+      query: () => ({ url: `/me/deletion-plan` }),
+    }),
+    listInvitations: build.query<
+      ListInvitationsApiResponse,
+      ListInvitationsApiArg
+    >({
+      query: () => ({ url: `/me/invitations` }),
+    }),
+    acceptInvitation: build.mutation<
+      AcceptInvitationApiResponse,
+      AcceptInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/invitations/${encodeURIComponent(String(queryArg.inviteId))}/accept`,
+        method: "POST",
+      }),
+    }),
+    declineInvitation: build.mutation<
+      DeclineInvitationApiResponse,
+      DeclineInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/invitations/${encodeURIComponent(String(queryArg.inviteId))}/decline`,
+        method: "POST",
+      }),
+    }),
+    getOwnJoinRequest: build.query<
+      GetOwnJoinRequestApiResponse,
+      GetOwnJoinRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/join-requests/${encodeURIComponent(String(queryArg.joinRequestId))}`,
+      }),
+    }),
+    withdrawJoinRequest: build.mutation<
+      WithdrawJoinRequestApiResponse,
+      WithdrawJoinRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/join-requests/${encodeURIComponent(String(queryArg.joinRequestId))}`,
+        method: "DELETE",
       }),
     }),
     setPhoto: build.mutation<SetPhotoApiResponse, SetPhotoApiArg>({
@@ -69,6 +141,113 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.updateSpaceRequest,
       }),
     }),
+    deleteGroup: build.mutation<DeleteGroupApiResponse, DeleteGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}`,
+        method: "DELETE",
+      }),
+    }),
+    listActivity: build.query<ListActivityApiResponse, ListActivityApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/activity`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/invites`,
+      }),
+    }),
+    createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/invites`,
+        method: "POST",
+        body: queryArg.createInviteRequest,
+      }),
+    }),
+    revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/invites/${encodeURIComponent(String(queryArg.inviteId))}`,
+        method: "DELETE",
+      }),
+    }),
+    listJoinRequests: build.query<
+      ListJoinRequestsApiResponse,
+      ListJoinRequestsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/join-requests`,
+      }),
+    }),
+    approveJoinRequest: build.mutation<
+      ApproveJoinRequestApiResponse,
+      ApproveJoinRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/join-requests/${encodeURIComponent(String(queryArg.joinRequestId))}/approve`,
+        method: "POST",
+        body: queryArg.approval,
+      }),
+    }),
+    denyJoinRequest: build.mutation<
+      DenyJoinRequestApiResponse,
+      DenyJoinRequestApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/join-requests/${encodeURIComponent(String(queryArg.joinRequestId))}/deny`,
+        method: "POST",
+      }),
+    }),
+    leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/leave`,
+        method: "POST",
+      }),
+    }),
+    setMemberRole: build.mutation<
+      SetMemberRoleApiResponse,
+      SetMemberRoleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/members/${encodeURIComponent(String(queryArg.personId))}`,
+        method: "PUT",
+        body: queryArg.roleRequest,
+      }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/members/${encodeURIComponent(String(queryArg.personId))}`,
+        method: "DELETE",
+      }),
+    }),
+    listPeople: build.query<ListPeopleApiResponse, ListPeopleApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/people`,
+      }),
+    }),
+    createPerson: build.mutation<CreatePersonApiResponse, CreatePersonApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/people`,
+        method: "POST",
+        body: queryArg.createPersonRequest,
+      }),
+    }),
+    renamePerson: build.mutation<RenamePersonApiResponse, RenamePersonApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/people/${encodeURIComponent(String(queryArg.personId))}`,
+        method: "PUT",
+        body: queryArg.renamePersonRequest,
+      }),
+    }),
+    linkPerson: build.mutation<LinkPersonApiResponse, LinkPersonApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/people/${encodeURIComponent(String(queryArg.personId))}/link`,
+        method: "POST",
+        body: queryArg.linkPersonRequest,
+      }),
+    }),
     listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
       query: () => ({ url: `/time-zones` }),
     }),
@@ -88,11 +267,53 @@ export type VerifyCodeApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type PreviewInviteApiResponse =
+  /** status 200 undefined */ InvitePreview;
+export type PreviewInviteApiArg = {
+  token: string;
+};
+export type AcceptInviteApiResponse = /** status 200 undefined */ Acceptance;
+export type AcceptInviteApiArg = {
+  token: string;
+};
+export type GetInvitePageApiResponse = /** status 200 undefined */ string;
+export type GetInvitePageApiArg = {
+  token: string;
+};
 export type GetMeApiResponse = /** status 200 undefined */ User;
 export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = {
+  /** Comma-separated person ids: one candidate for each group that needs a successor. */
+  successorIds?: string;
+};
 export type UpdateMeApiResponse = /** status 200 undefined */ User;
 export type UpdateMeApiArg = {
   profileUpdate: ProfileUpdate;
+};
+export type GetDeletionPlanApiResponse =
+  /** status 200 undefined */ GroupDeletionPlan[];
+export type GetDeletionPlanApiArg = void;
+export type ListInvitationsApiResponse =
+  /** status 200 undefined */ Invitations;
+export type ListInvitationsApiArg = void;
+export type AcceptInvitationApiResponse =
+  /** status 200 undefined */ Acceptance;
+export type AcceptInvitationApiArg = {
+  inviteId: string;
+};
+export type DeclineInvitationApiResponse = unknown;
+export type DeclineInvitationApiArg = {
+  inviteId: string;
+};
+export type GetOwnJoinRequestApiResponse =
+  /** status 200 undefined */ OwnJoinRequest;
+export type GetOwnJoinRequestApiArg = {
+  joinRequestId: string;
+};
+export type WithdrawJoinRequestApiResponse = unknown;
+export type WithdrawJoinRequestApiArg = {
+  joinRequestId: string;
 };
 export type SetPhotoApiResponse = /** status 200 undefined */ User;
 export type SetPhotoApiArg = {
@@ -116,6 +337,82 @@ export type UpdateSpaceApiResponse = /** status 200 undefined */ Space;
 export type UpdateSpaceApiArg = {
   spaceId: string;
   updateSpaceRequest: UpdateSpaceRequest;
+};
+export type DeleteGroupApiResponse = unknown;
+export type DeleteGroupApiArg = {
+  spaceId: string;
+};
+export type ListActivityApiResponse = /** status 200 undefined */ ActivityPage;
+export type ListActivityApiArg = {
+  spaceId: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+export type ListInvitesApiResponse = /** status 200 undefined */ Invite[];
+export type ListInvitesApiArg = {
+  spaceId: string;
+};
+export type CreateInviteApiResponse = /** status 200 undefined */ Invite;
+export type CreateInviteApiArg = {
+  spaceId: string;
+  createInviteRequest: CreateInviteRequest;
+};
+export type RevokeInviteApiResponse = unknown;
+export type RevokeInviteApiArg = {
+  spaceId: string;
+  inviteId: string;
+};
+export type ListJoinRequestsApiResponse =
+  /** status 200 undefined */ JoinRequest[];
+export type ListJoinRequestsApiArg = {
+  spaceId: string;
+};
+export type ApproveJoinRequestApiResponse = unknown;
+export type ApproveJoinRequestApiArg = {
+  spaceId: string;
+  joinRequestId: string;
+  approval: Approval;
+};
+export type DenyJoinRequestApiResponse = unknown;
+export type DenyJoinRequestApiArg = {
+  spaceId: string;
+  joinRequestId: string;
+};
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
+  spaceId: string;
+};
+export type SetMemberRoleApiResponse = unknown;
+export type SetMemberRoleApiArg = {
+  spaceId: string;
+  personId: string;
+  roleRequest: RoleRequest;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  spaceId: string;
+  personId: string;
+};
+export type ListPeopleApiResponse = /** status 200 undefined */ Person[];
+export type ListPeopleApiArg = {
+  spaceId: string;
+};
+export type CreatePersonApiResponse = /** status 200 undefined */ Person;
+export type CreatePersonApiArg = {
+  spaceId: string;
+  createPersonRequest: CreatePersonRequest;
+};
+export type RenamePersonApiResponse = /** status 200 undefined */ Person;
+export type RenamePersonApiArg = {
+  spaceId: string;
+  personId: string;
+  renamePersonRequest: RenamePersonRequest;
+};
+export type LinkPersonApiResponse = /** status 200 undefined */ Person;
+export type LinkPersonApiArg = {
+  spaceId: string;
+  personId: string;
+  linkPersonRequest: LinkPersonRequest;
 };
 export type ListTimeZonesApiResponse =
   /** status 200 undefined */ TimeZoneOption[];
@@ -194,6 +491,34 @@ export type ApiError =
     }
   | {
       code: "group_required";
+    }
+  | {
+      code: "last_manager";
+    }
+  | {
+      code: "group_has_members";
+    }
+  | {
+      code: "already_member";
+    }
+  | {
+      code: "invite_invalid";
+    }
+  | {
+      code: "invite_for_other_email";
+    }
+  | {
+      code: "nickname_required";
+    }
+  | {
+      code: "person_has_account";
+    }
+  | {
+      code: "link_conflict";
+    }
+  | {
+      code: "successor_required";
+      spaceId: string;
     };
 export type Problem = ApiError & {
   /** An explanation for developers. The app chooses its text by `code`. */
@@ -234,12 +559,63 @@ export type SignInRequest = {
   /** The IANA time zone of a new user. An absent or unknown one means Asia/Manila. */
   timeZone?: string;
 };
+export type InvitePreview = {
+  groupName: string;
+  inviterName: string;
+  /** Whether accepting creates a join request instead of a membership. */
+  needsApproval: boolean;
+  /** Set only when the caller is already a member. */
+  spaceId: string | null;
+};
+export type Acceptance =
+  | {
+      outcome: "joined";
+      spaceId: string;
+    }
+  | {
+      joinRequestId: string;
+      outcome: "requested";
+    };
 export type Nickname = string;
 export type TimeZoneName = string;
 export type ProfileUpdate = {
   language?: Language | null;
   nickname?: Nickname | null;
   timeZone?: TimeZoneName | null;
+};
+export type PersonSummary = {
+  id: string;
+  name: string;
+  /** Relative to the API's address. The request for it needs the bearer token. */
+  photoUrl: string | null;
+};
+export type GroupOutcome = "leave" | "needs_successor" | "delete";
+export type GroupDeletionPlan = {
+  /** The possible successors. Empty unless `outcome` is `needs_successor`. */
+  candidates: PersonSummary[];
+  name: string;
+  outcome: GroupOutcome;
+  spaceId: string;
+};
+export type Invitation = {
+  groupName: string;
+  id: string;
+  inviterName: string;
+};
+export type WaitingJoinRequest = {
+  groupName: string;
+  id: string;
+};
+export type Invitations = {
+  invitations: Invitation[];
+  /** The caller's requests that wait for a manager. */
+  joinRequests: WaitingJoinRequest[];
+};
+export type JoinRequestStatus = "pending" | "approved" | "denied";
+export type OwnJoinRequest = {
+  /** Set once the request is approved. */
+  spaceId: string | null;
+  status: JoinRequestStatus;
 };
 export type PhotoUpload = {
   /** A JPEG, PNG or WebP file of at most 8 MiB and 16 megapixels. */
@@ -278,6 +654,94 @@ export type UpdateSpaceRequest = {
   /** The version that the edit is based on. */
   version: number;
 };
+export type ActivityEntry = {
+  amountCentavos: number;
+  id: string;
+  note: string;
+};
+export type ActivityKind =
+  | "joined"
+  | "role_changed"
+  | "removed"
+  | "left"
+  | "account_deleted"
+  | "person_linked"
+  | "balance_corrected"
+  | "entry_reversed"
+  | "entry_cancelled";
+export type ActivityEvent = {
+  /** Who did it. For `joined`, the manager who invited or approved the person. */
+  actor: PersonSummary;
+  entry: ActivityEntry | null;
+  id: string;
+  kind: ActivityKind;
+  occurredAt: string;
+  person: PersonSummary | null;
+  role: Role | null;
+};
+export type ActivityPage = {
+  events: ActivityEvent[];
+  nextCursor: string | null;
+};
+export type InviteKind = "email" | "one_person" | "ask_to_join";
+export type Invite = {
+  email: string | null;
+  expiresAt: string;
+  id: string;
+  kind: InviteKind;
+  /** The content of the QR code. A `one_person` link is returned only at creation, and an
+    `email` link never. */
+  link: string | null;
+  role: Role;
+};
+export type CreateInviteRequest = {
+  email?: EmailAddress | null;
+  kind: InviteKind;
+  role?: Role | null;
+};
+export type JoinRequest = {
+  createdAt: string;
+  email: string;
+  id: string;
+  name: string;
+  /** The role of the invite that the person used. */
+  suggestedRole: Role;
+};
+export type Approval = {
+  role: Role;
+};
+export type RoleRequest = {
+  role: Role;
+};
+export type PersonKind = "member" | "name_only" | "former_member";
+export type Person = {
+  /** An active member's address. Only managers receive it. */
+  email: string | null;
+  /** Whether `name` is a user's nickname. Only other names can be edited. */
+  hasAccount: boolean;
+  id: string;
+  isMe: boolean;
+  joinedAt: string | null;
+  kind: PersonKind;
+  name: string;
+  photoUrl: string | null;
+  removedAt: string | null;
+  role: Role | null;
+  version: number;
+};
+export type CreatePersonRequest = {
+  /** Generated by the client. A retry with the same id and name returns the same person. */
+  id: string;
+  name: Name;
+};
+export type RenamePersonRequest = {
+  name: Name;
+  version: number;
+};
+export type LinkPersonRequest = {
+  /** The active member who receives the history. */
+  memberPersonId: string;
+};
 export type TimeZoneOption = {
   name: string;
   /** The current offset from UTC. */
@@ -289,9 +753,24 @@ export const {
   useVerifyCodeMutation,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
+  usePreviewInviteQuery,
+  useLazyPreviewInviteQuery,
+  useAcceptInviteMutation,
+  useGetInvitePageQuery,
+  useLazyGetInvitePageQuery,
   useGetMeQuery,
   useLazyGetMeQuery,
+  useDeleteMeMutation,
   useUpdateMeMutation,
+  useGetDeletionPlanQuery,
+  useLazyGetDeletionPlanQuery,
+  useListInvitationsQuery,
+  useLazyListInvitationsQuery,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
+  useGetOwnJoinRequestQuery,
+  useLazyGetOwnJoinRequestQuery,
+  useWithdrawJoinRequestMutation,
   useSetPhotoMutation,
   useDeletePhotoMutation,
   useGetPhotoQuery,
@@ -302,6 +781,25 @@ export const {
   useLazyListSpacesQuery,
   useCreateSpaceMutation,
   useUpdateSpaceMutation,
+  useDeleteGroupMutation,
+  useListActivityQuery,
+  useLazyListActivityQuery,
+  useListInvitesQuery,
+  useLazyListInvitesQuery,
+  useCreateInviteMutation,
+  useRevokeInviteMutation,
+  useListJoinRequestsQuery,
+  useLazyListJoinRequestsQuery,
+  useApproveJoinRequestMutation,
+  useDenyJoinRequestMutation,
+  useLeaveGroupMutation,
+  useSetMemberRoleMutation,
+  useRemoveMemberMutation,
+  useListPeopleQuery,
+  useLazyListPeopleQuery,
+  useCreatePersonMutation,
+  useRenamePersonMutation,
+  useLinkPersonMutation,
   useListTimeZonesQuery,
   useLazyListTimeZonesQuery,
 } = injectedRtkApi;
