@@ -33,4 +33,6 @@ export const sizes = {
   addButton: 60,
   /** How far the add button rises above the tab bar. */
   addButtonOverhang: 20,
+  /** How much of a tab's screen the add button and the bar's corners cover. */
+  tabBarOverlap: 44,
 } as const;

@@ -41,6 +41,7 @@ export const textVariants = {
   caption: {fontFamily: fonts.medium, fontSize: 13, lineHeight: 18},
   captionStrong: {fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18},
   label: {fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16},
+  labelStrong: {fontFamily: fonts.bold, fontSize: 12, lineHeight: 16},
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;

@@ -15,7 +15,7 @@ export function useScreenListProps(onRefresh?: () => unknown): ScrollViewProps {
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.xs,
       paddingBottom:
-        spacing.lg + Math.max(insets.bottom, sizes.addButtonOverhang),
+        spacing.lg + Math.max(insets.bottom, sizes.tabBarOverlap),
     },
   };
 }

@@ -1,6 +1,7 @@
-import type {NavigatorScreenParams} from '@react-navigation/native';
+import {createNavigationContainerRef, type NavigatorScreenParams} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
+  type NativeStackNavigationOptions,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
@@ -12,6 +13,7 @@ export type TabParamList = {
 };
 
 type MainParamList = {
+  SessionLoading: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 
@@ -29,3 +31,11 @@ declare global {
 }
 
 export const RootStack = createNativeStackNavigator<RootStackParamList>();
+
+/** Navigates from outside a screen, such as after a notification is pressed. */
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();
+
+/** A form slides up but is not a native modal, which would cover snackbars. */
+export const formScreenOptions: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+};

@@ -1,0 +1,56 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+
+import type {Colors} from '../constants/colors';
+import {useSession} from '../hooks/useSession';
+import {useTheme} from '../hooks/useTheme';
+import {SessionLoadingScreen} from '../screens/SessionLoadingScreen/SessionLoadingScreen';
+import {linking} from './linking';
+import {navigationRef, RootStack} from './rootStack';
+import {TabNavigator} from './TabNavigator';
+
+const signedInScreens = (
+  <>
+    <RootStack.Screen name="Tabs" component={TabNavigator} />
+  </>
+);
+
+const screensBySessionStatus = {
+  loading: (
+    <RootStack.Screen name="SessionLoading" component={SessionLoadingScreen} />
+  ),
+  signedOut: null,
+  needsProfile: null,
+  signedIn: signedInScreens,
+};
+
+function buildNavigationTheme(colors: Colors, isDark: boolean): Theme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {...DefaultTheme.colors, background: colors.background},
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const {colors, scheme} = useTheme();
+  const {status} = useSession();
+  if (status === 'restoring') {
+    return <SessionLoadingScreen />;
+  }
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      documentTitle={{enabled: false}}
+      theme={buildNavigationTheme(colors, scheme === 'dark')}>
+      <RootStack.Navigator screenOptions={{headerShown: false}}>
+        {screensBySessionStatus[status]}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,22 @@
+import type {IconName} from '../components/atoms/Icon';
+import type {CurrentSpace} from '../hooks/useCurrentSpace';
+import type {resources} from '../i18n/resources';
+import type {RootStackParamList} from './rootStack';
+
+type RouteWithoutParams = {
+  [Name in keyof RootStackParamList]: undefined extends RootStackParamList[Name]
+    ? Name
+    : never;
+}[keyof RootStackParamList];
+
+export interface MenuItem {
+  /** A key under `menu` in navigation.json. */
+  labelKey: keyof (typeof resources)['en']['navigation']['menu'];
+  icon: IconName;
+  route: RouteWithoutParams;
+  /** Omitted when every space and role has the item. */
+  isAvailable?: (currentSpace: CurrentSpace) => boolean;
+}
+
+/** The menu from top to bottom, in the order of the keys in navigation.json. */
+export const menuItems: MenuItem[] = [];

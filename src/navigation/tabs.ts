@@ -1,0 +1,15 @@
+import type {ComponentType} from 'react';
+
+import type {IconName} from '../components/atoms/Icon';
+import type {TabParamList} from './rootStack';
+
+export interface TabDefinition {
+  name: keyof TabParamList;
+  /** A key under `tabs` in navigation.json. */
+  labelKey: 'home' | 'bills' | 'loans' | 'reports';
+  icon: IconName;
+  component: ComponentType;
+}
+
+/** The tabs from left to right. */
+export const tabs: TabDefinition[] = [];
