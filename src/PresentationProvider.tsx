@@ -1,4 +1,8 @@
-import {useLayoutEffect, type PropsWithChildren, type ReactElement} from 'react';
+import {
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import {Image, StatusBar, useColorScheme} from 'react-native';
 
 import {

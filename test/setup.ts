@@ -16,6 +16,8 @@ jest.mock(
 
 configure({asyncUtilTimeout: 5_000});
 
+jest.mock('react-native-modal', () => require('./fakes/FakeModal').FakeModal);
+
 beforeAll(() => {
   server.listen({onUnhandledRequest: 'error'});
 });

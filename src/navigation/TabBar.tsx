@@ -64,7 +64,10 @@ export function TabBar({activeIndex, onAddPress}: TabBarProps): ReactElement {
     <View style={styles.container}>
       <Row
         role="tablist"
-        style={[styles.bar, {backgroundColor: colors.brand, paddingBottom: insets.bottom}]}>
+        style={[
+          styles.bar,
+          {backgroundColor: colors.brand, paddingBottom: insets.bottom},
+        ]}>
         {hasAddButton ? (
           <>
             <Row fill>{buttons.slice(0, middleIndex)}</Row>

@@ -1,4 +1,7 @@
-import {createNavigationContainerRef, type NavigatorScreenParams} from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,

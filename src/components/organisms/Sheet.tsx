@@ -91,6 +91,7 @@ export function Sheet({
       animationInTiming={OPEN_DURATION_MS}
       animationOutTiming={CLOSE_DURATION_MS}
       backdropTransitionOutTiming={CLOSE_DURATION_MS}
+      useNativeDriverForBackdrop
       backdropOpacity={0.55}
       deviceHeight={windowHeight + insets.top + insets.bottom}
       statusBarTranslucent
