@@ -1,9 +1,13 @@
 import enCommon from './locales/en/common.json';
 import enErrors from './locales/en/errors.json';
 import enNavigation from './locales/en/navigation.json';
+import enPosting from './locales/en/posting.json';
+import enValidation from './locales/en/validation.json';
 import filCommon from './locales/fil/common.json';
 import filErrors from './locales/fil/errors.json';
 import filNavigation from './locales/fil/navigation.json';
+import filPosting from './locales/fil/posting.json';
+import filValidation from './locales/fil/validation.json';
 
 /** One namespace a feature, in alphabetical order. */
 export const resources = {
@@ -11,11 +15,15 @@ export const resources = {
     common: enCommon,
     errors: enErrors,
     navigation: enNavigation,
+    posting: enPosting,
+    validation: enValidation,
   },
   fil: {
     common: filCommon,
     errors: filErrors,
     navigation: filNavigation,
+    posting: filPosting,
+    validation: filValidation,
   },
 };
 

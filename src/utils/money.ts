@@ -34,11 +34,11 @@ function getSign(centavos: number, showPlusSign: boolean): string {
 /** Splits a formatted amount so that its centavos can be drawn smaller. */
 export function splitCentavosForDisplay(
   centavos: number,
-  { showPlusSign = false }: CentavosFormatOptions = {},
+  {showPlusSign = false}: CentavosFormatOptions = {},
 ): CentavosDisplayParts {
-  const { whole, fraction } = splitDigits(centavos);
+  const {whole, fraction} = splitDigits(centavos);
   const sign = getSign(centavos, showPlusSign);
-  return { whole: `${sign}${PESO_SIGN}${whole}`, fraction };
+  return {whole: `${sign}${PESO_SIGN}${whole}`, fraction};
 }
 
 /** Formats 150050 as "₱1,500.50". */
@@ -46,13 +46,13 @@ export function formatCentavos(
   centavos: number,
   options?: CentavosFormatOptions,
 ): string {
-  const { whole, fraction } = splitCentavosForDisplay(centavos, options);
+  const {whole, fraction} = splitCentavosForDisplay(centavos, options);
   return whole + fraction;
 }
 
 /** Formats 150050 as "1,500.50", the text that prefills an amount field. */
 export function formatCentavosForInput(centavos: number): string {
-  const { whole, fraction } = splitDigits(centavos);
+  const {whole, fraction} = splitDigits(centavos);
   return `${centavos < 0 ? '-' : ''}${whole}${fraction}`;
 }
 

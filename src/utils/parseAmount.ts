@@ -1,4 +1,4 @@
-import { MAX_AMOUNT_CENTAVOS } from './money';
+import {MAX_AMOUNT_CENTAVOS} from './money';
 
 export type AmountError =
   | 'amountRequired'
@@ -9,8 +9,7 @@ export type AmountError =
   | 'amountTooLarge';
 
 export type AmountParseResult =
-  | { isValid: true; centavos: number }
-  | { isValid: false; error: AmountError };
+  {isValid: true; centavos: number} | {isValid: false; error: AmountError};
 
 export interface AmountRules {
   /** A balance can be zero; the amount of an entry cannot. */
@@ -24,13 +23,13 @@ const POINT_DECIMAL = /^(\d*|[1-9]\d{0,2}(?:[,\s]\d{3})+)(?:\.(\d*))?$/;
 const COMMA_DECIMAL = /^(\d*|[1-9]\d{0,2}(?:\s\d{3})+),(\d*)$/;
 
 function createFailure(error: AmountError): AmountParseResult {
-  return { isValid: false, error };
+  return {isValid: false, error};
 }
 
 /** Parses typed or pasted pesos into centavos without rounding or guessing. */
 export function parseAmount(
   text: string,
-  { allowZero = false, allowNegative = false }: AmountRules = {},
+  {allowZero = false, allowNegative = false}: AmountRules = {},
 ): AmountParseResult {
   const trimmedText = text.trim();
   if (trimmedText === '') {
@@ -38,7 +37,8 @@ export function parseAmount(
   }
 
   const numberText = trimmedText.replace(PREFIX, '');
-  const match = POINT_DECIMAL.exec(numberText) ?? COMMA_DECIMAL.exec(numberText);
+  const match =
+    POINT_DECIMAL.exec(numberText) ?? COMMA_DECIMAL.exec(numberText);
   if (!match || !/\d/.test(numberText)) {
     return createFailure('amountInvalid');
   }
@@ -52,7 +52,7 @@ export function parseAmount(
     wholeText.replace(/\D/g, '') + fractionDigits.padEnd(2, '0'),
   );
   if (centavos === 0) {
-    return allowZero ? { isValid: true, centavos } : createFailure('amountZero');
+    return allowZero ? {isValid: true, centavos} : createFailure('amountZero');
   }
 
   const isNegative = /[-−]/.test(trimmedText);
@@ -62,7 +62,7 @@ export function parseAmount(
   if (centavos > MAX_AMOUNT_CENTAVOS) {
     return createFailure('amountTooLarge');
   }
-  return { isValid: true, centavos: isNegative ? -centavos : centavos };
+  return {isValid: true, centavos: isNegative ? -centavos : centavos};
 }
 
 /** For live previews, where text that is not yet an amount counts as zero. */
