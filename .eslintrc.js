@@ -41,6 +41,7 @@ module.exports = {
   ignorePatterns: ['build/', 'server/', 'src/api/generated.ts'],
   reportUnusedDisableDirectives: true,
   overrides: [
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['*.ts', '*.tsx'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},

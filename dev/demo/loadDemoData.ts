@@ -1,0 +1,15 @@
+import type {Stack} from '../stack';
+import {createDemoContext} from './createDemoContext';
+import type {DemoContext} from './DemoContext';
+
+/** One loader a feature. They run in this order. */
+const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [];
+
+/** Fills an empty server through its public API. */
+export async function loadDemoData(stack: Stack): Promise<DemoContext> {
+  const demo = await createDemoContext(stack);
+  for (const loadFeature of FEATURE_LOADERS) {
+    await loadFeature(demo);
+  }
+  return demo;
+}

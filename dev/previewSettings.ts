@@ -1,0 +1,9 @@
+/** Vite forwards this path to the server, so the server needs no CORS. */
+export const API_PROXY_PATH = '/api';
+
+export const TOKEN_STORAGE_KEY = 'preview.token';
+
+/** Set this localStorage key to `denied` to preview a refused camera permission. */
+export const CAMERA_PERMISSION_STORAGE_KEY = 'preview.cameraPermission';
+
+export const SCANNER_INPUT_LABEL = 'Text of the QR code';

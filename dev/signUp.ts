@@ -1,0 +1,32 @@
+import type {Space} from '../src/api/generated';
+import {createApiClient, type ApiClient} from './apiClient';
+import {Inbox} from './Inbox';
+import type {Stack} from './stack';
+
+export const TIME_ZONE = 'Asia/Manila';
+
+export interface SignedInUser {
+  id: string;
+  email: string;
+  nickname: string;
+  token: string;
+  api: ApiClient;
+  personalSpace: Space;
+}
+
+/** Signs in with the emailed code and completes the profile, as the app does. */
+export async function signUp(
+  stack: Stack,
+  {email, nickname}: {email: string; nickname: string},
+): Promise<SignedInUser> {
+  const anonymousApi = createApiClient(stack.apiUrl);
+  await anonymousApi.requestCode({codeRequest: {email}});
+  const code = await new Inbox(stack.inboxUrl).takeSignInCode(email);
+  const {token, user} = await anonymousApi.verifyCode({
+    signInRequest: {email, code, timeZone: TIME_ZONE},
+  });
+  const api = createApiClient(stack.apiUrl, token);
+  await api.updateMe({profileUpdate: {nickname}});
+  const [personalSpace] = await api.listSpaces();
+  return {id: user.id, email, nickname, token, api, personalSpace};
+}

@@ -1,0 +1,106 @@
+import {readFile} from 'node:fs/promises';
+import type {Locator, Page, Route} from '@playwright/test';
+import {
+  API_PROXY_PATH,
+  CAMERA_PERMISSION_STORAGE_KEY,
+  SCANNER_INPUT_LABEL,
+  TOKEN_STORAGE_KEY,
+} from '../../dev/previewSettings';
+import type {SignedInUser} from '../../dev/signUp';
+import {stack} from './stack';
+
+const SAMPLE_PHOTO_PATH =
+  'ios/Kaha/Images.xcassets/AppIcon.appiconset/AppIcon.png';
+
+export interface SharedFile {
+  fileName: string;
+  content: Buffer;
+}
+
+function isAppAsset(url: URL): boolean {
+  return !url.pathname.startsWith(`${API_PROXY_PATH}/`);
+}
+
+/** `route.fetch` runs in Node, which the browser's offline mode does not affect. */
+async function fulfillFromNode(route: Route): Promise<void> {
+  await route.fulfill({response: await route.fetch()});
+}
+
+/** One device running the app: its page, network and stand-ins. */
+export class Phone {
+  readonly page: Page;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  /** Starts the app, signed in as `user` if given. `path` is a deep link's path. */
+  async openApp(user?: SignedInUser, path = '/'): Promise<void> {
+    if (user) {
+      await this.page.context().setStorageState({
+        cookies: [],
+        origins: [
+          {
+            origin: stack.previewUrl,
+            localStorage: [{name: TOKEN_STORAGE_KEY, value: user.token}],
+          },
+        ],
+      });
+    }
+    await this.page.goto(path);
+  }
+
+  /** Starts the app again on its first screen, with what it has stored. */
+  async restartApp(): Promise<void> {
+    await this.page.goto('/');
+  }
+
+  /** The app's own files stay reachable, so it can restart offline as on a phone. */
+  async goOffline(): Promise<void> {
+    await this.page.route(isAppAsset, fulfillFromNode);
+    await this.page.context().setOffline(true);
+  }
+
+  async goOnline(): Promise<void> {
+    await this.page.context().setOffline(false);
+    await this.page.unroute(isAppAsset, fulfillFromNode);
+  }
+
+  /** Taps `button` and returns what the share sheet received. Text arrives as a .txt file. */
+  async shareWith(button: Locator): Promise<SharedFile> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      button.click(),
+    ]);
+    return {
+      fileName: download.suggestedFilename(),
+      content: await readFile(await download.path()),
+    };
+  }
+
+  /** Taps `button` and answers the photo picker that it opens. */
+  async pickPhotoWith(
+    button: Locator,
+    photoPath = SAMPLE_PHOTO_PATH,
+  ): Promise<void> {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      button.click(),
+    ]);
+    await chooser.setFiles(photoPath);
+  }
+
+  /** Shows a QR code that holds `text` to the open scanner. */
+  async scanQrCode(text: string): Promise<void> {
+    const input = this.page.getByLabel(SCANNER_INPUT_LABEL);
+    await input.fill(text);
+    await input.press('Enter');
+  }
+
+  async denyCameraPermission(): Promise<void> {
+    await this.page.evaluate(
+      key => localStorage.setItem(key, 'denied'),
+      CAMERA_PERMISSION_STORAGE_KEY,
+    );
+  }
+}

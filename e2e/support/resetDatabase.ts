@@ -1,0 +1,5 @@
+import {recreateDatabase} from '../../dev/database';
+import {exitWithError} from '../../dev/exitWithError';
+import {stack} from './stack';
+
+recreateDatabase(stack.databaseUrl).catch(exitWithError);
