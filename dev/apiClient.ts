@@ -97,10 +97,11 @@ export function createApiClient(apiUrl: string, token?: string): ApiClient {
     }
   }
 
+  // Both the operations and the type are generated from openapi.json.
   return Object.fromEntries(
     operations.map(operation => [
       toCamelCase(operation.operationId),
       (args = {}) => sendRequest(operation, args),
     ]),
-  ) as ApiClient;
+  ) as unknown as ApiClient;
 }
