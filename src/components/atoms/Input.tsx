@@ -35,5 +35,5 @@ export function Input({
 }
 
 const styles = StyleSheet.create({
-  input: {minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid'},
+  input: {minWidth: 0, padding: 0},
 });

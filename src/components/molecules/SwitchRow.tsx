@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {Switch} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {radii} from '../../constants/dimensions';
 import {useTheme} from '../../hooks/useTheme';
 import {ListRow, type ListRowProps} from './ListRow';
 
@@ -12,27 +13,40 @@ export interface SwitchRowProps extends Pick<
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the switch, so its touch target is the row's. */
 export function SwitchRow({
   value,
   onChange,
-  disabled,
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const {colors} = useTheme();
   return (
     <ListRow
       {...rowProps}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          hitSlop={12}
-          trackColor={{true: colors.link, false: colors.textMuted}}
-          thumbColor={colors.onBrand}
-        />
+        <View
+          style={[
+            styles.track,
+            value && styles.checked,
+            {backgroundColor: value ? colors.link : colors.border},
+          ]}>
+          <View
+            style={[
+              styles.thumb,
+              {backgroundColor: value ? colors.surface : colors.textMuted},
+            ]}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  track: {width: 48, padding: 4, borderRadius: radii.pill},
+  checked: {alignItems: 'flex-end'},
+  thumb: {width: 20, height: 20, borderRadius: radii.pill},
+});

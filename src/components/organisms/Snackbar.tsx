@@ -112,7 +112,6 @@ export function SnackbarHost(): ReactElement {
       // An offset inside the snackbar would take the touches of the tab bar.
       containerStyle={{bottom: insets.bottom + BOTTOM_OFFSET}}
       ignoreSafeAreaInsets
-      ignoreKeyboard={false}
       animationFunction={animationFunctions.fadeInOut}
       swipeDirection="horizontal"
       idStrategy="random"
