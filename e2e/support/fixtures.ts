@@ -9,6 +9,9 @@ import {stack} from './stack';
 const NETWORK_ERROR_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 
+// react-native-modal registers for Android's back button, which the preview lacks.
+const BACK_HANDLER_NOTICE = 'BackHandler is not supported on web';
+
 interface Fixtures {
   /** Uncaught errors and console errors. A test fails unless this ends empty. */
   consoleErrors: string[];
@@ -32,7 +35,8 @@ function collectErrors(context: BrowserContext, errors: string[]): void {
   context.on('console', message => {
     if (
       message.type() === 'error' &&
-      !NETWORK_ERROR_PATTERN.test(message.text())
+      !NETWORK_ERROR_PATTERN.test(message.text()) &&
+      !message.text().startsWith(BACK_HANDLER_NOTICE)
     ) {
       errors.push(message.text());
     }
