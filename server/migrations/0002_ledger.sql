@@ -17,6 +17,11 @@ CREATE FUNCTION normalize_search_text(value text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN lower(unaccent('unaccent'::regdictionary, value));
 
+-- A LIKE pattern that finds `term` literally, anywhere in normalized text.
+CREATE FUNCTION build_search_pattern(term text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN '%' || regexp_replace(normalize_search_text(term), '[%_\\]', '\\\&', 'g') || '%';
+
 -- Orders entries and balance counts by arrival. Values are drawn under the space lock.
 CREATE SEQUENCE ledger_sequence;
 
@@ -174,6 +179,7 @@ CREATE INDEX entries_offset_index ON entries (balance_count_id) WHERE balance_co
 CREATE UNIQUE INDEX entries_mirror_key ON entries (reversed_entry_id) WHERE reversed_entry_id IS NOT NULL;
 CREATE INDEX entries_unpaid_index ON entries (space_id, due_date) WHERE status IN ('open', 'partially_paid');
 
+-- An entry has at most one line for each account.
 CREATE TABLE entry_lines (
     entry_id uuid NOT NULL,
     position smallint NOT NULL,

@@ -1,0 +1,31 @@
+//! The only writer of entries, lines and monthly totals.
+//!
+//! Every write holds the space's row lock, so a rule checked after [`begin_posting`] or
+//! [`begin_locked`] stays true until the commit.
+
+mod balance_counts;
+mod correction;
+mod edit;
+mod funds;
+mod guards;
+mod new_entry;
+mod options;
+mod posting;
+mod references;
+mod reversal;
+mod store;
+mod summary;
+mod transaction;
+mod types;
+mod undo;
+mod validation;
+
+pub use edit::{EntryChanges, EntryPermissions, edit_entry};
+pub use guards::Removal;
+pub use new_entry::{LineRequest, NewEntry, NewLine};
+pub use options::{PostingOptions, UnansweredBalanceCount};
+pub use posting::{Posting, PostingResponse, PostingStart, begin_posting, hash_content};
+pub use summary::{EntrySummary, load_entry_summaries, load_entry_summary};
+pub use transaction::{begin_locked, begin_snapshot};
+pub use types::{Direction, EntryStatus, EntryType};
+pub use undo::undo_posting;
