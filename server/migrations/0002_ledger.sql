@@ -43,7 +43,8 @@ CREATE TABLE accounts (
     UNIQUE (space_id, id),
     FOREIGN KEY (space_id, edited_by) REFERENCES people (space_id, id)
 );
-CREATE UNIQUE INDEX accounts_name_key ON accounts (space_id, lower(name)) WHERE NOT is_archived;
+-- Archived accounts keep their names, because a reversal can restore one.
+CREATE UNIQUE INDEX accounts_name_key ON accounts (space_id, lower(name));
 
 CREATE TABLE categories (
     id uuid PRIMARY KEY,
@@ -60,7 +61,7 @@ CREATE TABLE categories (
     UNIQUE (space_id, id),
     FOREIGN KEY (space_id, edited_by) REFERENCES people (space_id, id)
 );
-CREATE UNIQUE INDEX categories_name_key ON categories (space_id, kind, lower(name)) WHERE NOT is_archived;
+CREATE UNIQUE INDEX categories_name_key ON categories (space_id, kind, lower(name));
 
 -- One save: the unit of retry, undo and reversal. An undone posting remains as a tombstone.
 CREATE TABLE postings (

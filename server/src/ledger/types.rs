@@ -3,7 +3,7 @@ use utoipa::ToSchema;
 
 use crate::{categories::CategoryKind, money::Centavos};
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "entry_type", rename_all = "snake_case")]
 pub enum EntryType {
