@@ -22,7 +22,9 @@ impl<'de, T: DeserializeOwned> Deserialize<'de> for CommaSeparated<T> {
             .map(|item| T::deserialize(item.into_deserializer()))
             .collect::<Result<Vec<T>, D::Error>>()?;
         if items.len() > MAX_ITEM_COUNT {
-            return Err(D::Error::custom(format!("must have at most {MAX_ITEM_COUNT} values")));
+            return Err(D::Error::custom(format!(
+                "must have at most {MAX_ITEM_COUNT} values"
+            )));
         }
         Ok(Self(items))
     }

@@ -26,7 +26,12 @@ impl TryFrom<String> for Cursor {
 
     fn try_from(text: String) -> Result<Self, Self::Error> {
         text.split_once('_')
-            .and_then(|(date, sequence)| Some(Self { date: date.parse().ok()?, sequence: sequence.parse().ok()? }))
+            .and_then(|(date, sequence)| {
+                Some(Self {
+                    date: date.parse().ok()?,
+                    sequence: sequence.parse().ok()?,
+                })
+            })
             .filter(|cursor| check_date_range("cursor", cursor.date).is_ok())
             .ok_or("must be the `nextCursor` of an earlier page")
     }
@@ -61,13 +66,19 @@ impl PageQuery {
     pub fn get_row_limit(&self) -> ApiResult<i64> {
         match self.limit.unwrap_or(DEFAULT_PAGE_SIZE) {
             size @ 1..=MAX_PAGE_SIZE => Ok(i64::from(size) + 1),
-            _ => Err(ApiError::invalid_field("limit", format!("must be 1 to {MAX_PAGE_SIZE}"))),
+            _ => Err(ApiError::invalid_field(
+                "limit",
+                format!("must be 1 to {MAX_PAGE_SIZE}"),
+            )),
         }
     }
 
     /// The page holds the entries that sort before this key.
     pub fn get_upper_bound(&self) -> Cursor {
-        self.cursor.unwrap_or(Cursor { date: NaiveDate::MAX, sequence: i64::MAX })
+        self.cursor.unwrap_or(Cursor {
+            date: NaiveDate::MAX,
+            sequence: i64::MAX,
+        })
     }
 
     /// Drops the extra row of [`Self::get_row_limit`] and returns the next page's cursor.
@@ -76,6 +87,9 @@ impl PageQuery {
         let has_next_page = keys.len() > page_size;
         keys.truncate(page_size);
         let last_key = keys.last().filter(|_| has_next_page)?;
-        Some(Cursor { date: last_key.date, sequence: last_key.sequence })
+        Some(Cursor {
+            date: last_key.date,
+            sequence: last_key.sequence,
+        })
     }
 }

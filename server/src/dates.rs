@@ -29,7 +29,10 @@ pub fn check_not_in_future(field: &str, date: NaiveDate, today: NaiveDate) -> Ap
     check_date_range(field, date)?;
     let latest_date = today + Days::new(1);
     if date > latest_date {
-        return Err(ApiError::DateInFuture { field: field.to_owned(), latest_date });
+        return Err(ApiError::DateInFuture {
+            field: field.to_owned(),
+            latest_date,
+        });
     }
     Ok(())
 }

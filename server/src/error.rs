@@ -1,8 +1,12 @@
 //! Every error that the API returns.
 
 use axum::http::StatusCode;
+use chrono::NaiveDate;
 use serde::Serialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::{ledger::UnansweredBalanceCount, money::Centavos};
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -79,6 +83,58 @@ pub enum ApiError {
     #[error("the request applies only to a group, not to a Personal space")]
     GroupRequired,
 
+    // Accounts, categories and entries
+    #[error("another record of this kind, possibly archived, has this name")]
+    NameTaken,
+    #[error("the account {account_id} is archived")]
+    #[serde(rename_all = "camelCase")]
+    AccountArchived {
+        account_id: Uuid,
+        account_name: String,
+    },
+    #[error("only an account with a zero balance can be archived")]
+    #[serde(rename_all = "camelCase")]
+    AccountNotEmpty { balance_centavos: Centavos },
+    #[error("the posting takes the account {account_id} below zero")]
+    #[serde(rename_all = "camelCase")]
+    InsufficientFunds {
+        account_id: Uuid,
+        account_name: String,
+        balance_centavos: Centavos,
+        /// What the posting takes from the account.
+        required_centavos: Centavos,
+    },
+    #[error("`lines` do not sum to `amountCentavos`")]
+    #[serde(rename_all = "camelCase")]
+    SplitMismatch {
+        /// Negative when the lines exceed the amount.
+        unassigned_centavos: Centavos,
+    },
+    #[error("`{field}` is after {latest_date}")]
+    #[serde(rename_all = "camelCase")]
+    DateInFuture {
+        #[serde(skip)]
+        field: String,
+        latest_date: NaiveDate,
+    },
+    #[error("`balanceCountAnswers` lacks an account whose balance count the entry predates")]
+    BalanceCountAnswerRequired {
+        accounts: Vec<UnansweredBalanceCount>,
+    },
+    #[error("the time allowed for undo has passed")]
+    UndoExpired,
+    #[error("a later entry or balance count depends on the entry")]
+    EntryHasDependents,
+    #[error("the payment {payment_entry_id} must be reversed before its bill")]
+    #[serde(rename_all = "camelCase")]
+    BillHasPayments { payment_entry_id: Uuid },
+    #[error("the entry is already reversed")]
+    AlreadyReversed,
+    #[error("a reversal cannot be undone or reversed")]
+    EntryNotReversible,
+    #[error("a reversed entry or a mirror cannot be edited")]
+    EntryNotEditable,
+
     // Members and invites
     #[error("the group's last manager cannot leave, be removed or be demoted")]
     LastManager,
@@ -98,7 +154,7 @@ pub enum ApiError {
     LinkConflict,
     #[error("`successorIds` has no active member of the group {space_id}")]
     #[serde(rename_all = "camelCase")]
-    SuccessorRequired { space_id: uuid::Uuid },
+    SuccessorRequired { space_id: Uuid },
 }
 
 impl ApiError {
@@ -134,7 +190,9 @@ impl ApiError {
     /// The request field at which the app shows the message.
     pub fn get_field(&self) -> Option<&str> {
         match self {
-            Self::InvalidField { field, .. } => Some(field),
+            Self::InvalidField { field, .. } | Self::DateInFuture { field, .. } => Some(field),
+            Self::NameTaken => Some("name"),
+            Self::SplitMismatch { .. } => Some("lines"),
             Self::WrongCode { .. } | Self::CodeExpired => Some("code"),
             _ => None,
         }

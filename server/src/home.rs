@@ -77,14 +77,24 @@ async fn get_home(
         today: member.today,
         month: member.today.format("%Y-%m").to_string(),
         cash_on_hand_centavos: sum_balances(&accounts, &[AccountKind::Cash]),
-        bank_and_ewallet_centavos: sum_balances(&accounts, &[AccountKind::Bank, AccountKind::Ewallet]),
+        bank_and_ewallet_centavos: sum_balances(
+            &accounts,
+            &[AccountKind::Bank, AccountKind::Ewallet],
+        ),
         sales_centavos: Centavos(activity.sales),
         income_centavos: Centavos(activity.income),
         spending_centavos: Centavos(activity.spending),
         accounts,
         quick_actions: load_quick_actions(&mut *snapshot, &member).await?,
-        latest_entries: load_entry_summaries(&mut snapshot, member.space_id, &activity.latest_entry_ids).await?,
-        included_pending_ids: pending.load_included_ids(&mut snapshot, member.space_id).await?,
+        latest_entries: load_entry_summaries(
+            &mut snapshot,
+            member.space_id,
+            &activity.latest_entry_ids,
+        )
+        .await?,
+        included_pending_ids: pending
+            .load_included_ids(&mut snapshot, member.space_id)
+            .await?,
     };
     snapshot.commit().await?;
     Ok(Json(home))

@@ -8,7 +8,18 @@ use utoipa::ToSchema;
 
 /// A signed number of centavos: 150000 is ₱1,500.00.
 #[derive(
-    Clone, Copy, Debug, Default, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+    Clone,
+    Copy,
+    Debug,
+    Default,
+    PartialEq,
+    Eq,
+    PartialOrd,
+    Ord,
+    Serialize,
+    Deserialize,
+    ToSchema,
+    sqlx::Type,
 )]
 #[sqlx(transparent)]
 pub struct Centavos(pub i64);
@@ -38,7 +49,9 @@ impl From<Amount> for Centavos {
 }
 
 /// Hundredths of a percent: 500 is 5%.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+)]
 #[sqlx(transparent)]
 pub struct BasisPoints(pub i32);
 
@@ -75,8 +88,14 @@ impl Centavos {
     /// down go to the largest remainders, ties to the lower index, so the shares sum to the total.
     pub fn allocate_shares(self, rates: &[BasisPoints]) -> Vec<Self> {
         let divisor = i128::from(BasisPoints::WHOLE.0);
-        let products: Vec<i128> = rates.iter().map(|rate| i128::from(self.0) * i128::from(rate.0)).collect();
-        let mut shares: Vec<Self> = products.iter().map(|product| Self((product / divisor) as i64)).collect();
+        let products: Vec<i128> = rates
+            .iter()
+            .map(|rate| i128::from(self.0) * i128::from(rate.0))
+            .collect();
+        let mut shares: Vec<Self> = products
+            .iter()
+            .map(|product| Self((product / divisor) as i64))
+            .collect();
 
         let unallocated = self - shares.iter().copied().sum();
         let mut indexes: Vec<usize> = (0..rates.len()).collect();
@@ -142,7 +161,11 @@ mod tests {
 
     fn allocate(total: i64, rates: &[i32]) -> Vec<i64> {
         let rates: Vec<BasisPoints> = rates.iter().copied().map(BasisPoints).collect();
-        Centavos(total).allocate_shares(&rates).iter().map(|share| share.0).collect()
+        Centavos(total)
+            .allocate_shares(&rates)
+            .iter()
+            .map(|share| share.0)
+            .collect()
     }
 
     #[test]
@@ -157,7 +180,10 @@ mod tests {
 
     #[test]
     fn a_rate_of_a_negative_amount_mirrors_the_positive_result() {
-        assert_eq!(Centavos(-3_030).apply_rate(BasisPoints(500)), Centavos(-152));
+        assert_eq!(
+            Centavos(-3_030).apply_rate(BasisPoints(500)),
+            Centavos(-152)
+        );
     }
 
     #[test]

@@ -19,7 +19,11 @@ pub struct PendingQuery {
 
 impl PendingQuery {
     /// Call it in the snapshot that reads the figures.
-    pub async fn load_included_ids(&self, connection: &mut PgConnection, space_id: Uuid) -> ApiResult<Vec<Uuid>> {
+    pub async fn load_included_ids(
+        &self,
+        connection: &mut PgConnection,
+        space_id: Uuid,
+    ) -> ApiResult<Vec<Uuid>> {
         if self.pending_ids.0.is_empty() {
             return Ok(Vec::new());
         }

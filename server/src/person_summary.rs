@@ -45,3 +45,21 @@ pub async fn load_person_summaries(
         .map(|row| (row.id, PersonSummary::new(row.id, row.name, row.photo_id)))
         .collect())
 }
+
+/// Returns those of `person_ids` that the space has, by id.
+pub async fn load_person_summaries_by_id(
+    executor: impl PgExecutor<'_>,
+    space_id: Uuid,
+    person_ids: &[Uuid],
+) -> ApiResult<HashMap<Uuid, PersonSummary>> {
+    let people = sqlx::query!(
+        r#"SELECT id AS "id!", name AS "name!", photo_id FROM person_summaries
+           WHERE space_id = $1 AND id = ANY($2)"#,
+        space_id,
+        person_ids,
+    )
+    .map(|row| (row.id, PersonSummary::new(row.id, row.name, row.photo_id)))
+    .fetch_all(executor)
+    .await?;
+    Ok(people.into_iter().collect())
+}

@@ -51,7 +51,10 @@ fn get_default_actions(purpose: Option<GroupPurpose>) -> Vec<QuickAction> {
 }
 
 /// A Viewer has none.
-pub async fn load_quick_actions(executor: impl PgExecutor<'_>, member: &Membership) -> ApiResult<Vec<QuickAction>> {
+pub async fn load_quick_actions(
+    executor: impl PgExecutor<'_>,
+    member: &Membership,
+) -> ApiResult<Vec<QuickAction>> {
     if member.role == Role::View {
         return Ok(Vec::new());
     }

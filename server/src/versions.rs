@@ -16,7 +16,10 @@ pub async fn build_version_conflict(
         editor_id,
     );
     match query.fetch_optional(executor).await {
-        Ok(edited_by_name) => ApiError::VersionConflict { current_version, edited_by_name },
+        Ok(edited_by_name) => ApiError::VersionConflict {
+            current_version,
+            edited_by_name,
+        },
         Err(error) => error.into(),
     }
 }

@@ -13,7 +13,10 @@ use crate::{
     dates::check_not_in_future,
     error::{ApiError, ApiResult},
     extract::{Json, Path, Query},
-    ledger::{PostingOptions, PostingResponse, PostingStart, begin_locked, begin_posting, begin_snapshot, hash_content},
+    ledger::{
+        PostingOptions, PostingResponse, PostingStart, begin_locked, begin_posting, begin_snapshot,
+        hash_content,
+    },
     membership::{CanManage, CanView, Member, Membership},
     money::Centavos,
     pending::PendingQuery,
@@ -44,7 +47,9 @@ pub(super) async fn list_accounts(
     let mut snapshot = begin_snapshot(&state.pool).await?;
     let list = AccountList {
         accounts: load_accounts(&mut snapshot, member.space_id).await?,
-        included_pending_ids: pending.load_included_ids(&mut snapshot, member.space_id).await?,
+        included_pending_ids: pending
+            .load_included_ids(&mut snapshot, member.space_id)
+            .await?,
     };
     snapshot.commit().await?;
     Ok(Json(list))
@@ -82,7 +87,9 @@ pub(super) async fn create_account(
     .await?;
     if !existing.is_retry {
         if existing.account_count >= MAX_ACCOUNTS_PER_SPACE {
-            return Err(ApiError::LimitReached { limit: MAX_ACCOUNTS_PER_SPACE });
+            return Err(ApiError::LimitReached {
+                limit: MAX_ACCOUNTS_PER_SPACE,
+            });
         }
         insert_account(&mut transaction, &member, &request, &content_hash).await?;
     }
@@ -97,7 +104,9 @@ async fn insert_account(
     request: &CreateAccountRequest,
     content_hash: &[u8],
 ) -> ApiResult<()> {
-    let balance = request.kind.convert_stated_balance("openingBalanceCentavos", request.opening_balance_centavos)?;
+    let balance = request
+        .kind
+        .convert_stated_balance("openingBalanceCentavos", request.opening_balance_centavos)?;
     let opening_date = request.opening_date.unwrap_or(member.today);
     check_not_in_future("openingDate", opening_date, member.today)?;
     sqlx::query!(
@@ -138,19 +147,28 @@ pub(super) struct UpdateAccountRequest {
 pub(super) async fn update_account(
     State(state): State<AppState>,
     member: Member<CanManage>,
-    Path((_, account_id)): Path<(Uuid, Uuid)>,
+    Path((_space_id, account_id)): Path<(Uuid, Uuid)>,
     Json(request): Json<UpdateAccountRequest>,
 ) -> ApiResult<Json<Account>> {
     let mut transaction = begin_locked(&state.pool, member.space_id).await?;
     let account = load_account(&mut transaction, member.space_id, account_id).await?;
     if request.version != account.version {
-        let editor_id = sqlx::query_scalar!("SELECT edited_by FROM accounts WHERE id = $1", account_id)
-            .fetch_one(&mut *transaction)
-            .await?;
-        return Err(build_version_conflict(&mut *transaction, member.space_id, account.version, editor_id).await);
+        let editor_id =
+            sqlx::query_scalar!("SELECT edited_by FROM accounts WHERE id = $1", account_id)
+                .fetch_one(&mut *transaction)
+                .await?;
+        return Err(build_version_conflict(
+            &mut *transaction,
+            member.space_id,
+            account.version,
+            editor_id,
+        )
+        .await);
     }
     if request.is_archived && account.balance_centavos != Centavos::ZERO {
-        return Err(ApiError::AccountNotEmpty { balance_centavos: account.balance_centavos });
+        return Err(ApiError::AccountNotEmpty {
+            balance_centavos: account.balance_centavos,
+        });
     }
     let version = sqlx::query_scalar!(
         "UPDATE accounts SET name = $2, is_archived = $3, edited_by = $4, version = version + 1
@@ -164,7 +182,12 @@ pub(super) async fn update_account(
     .await
     .on_constraint("accounts_name_key", ApiError::NameTaken)?;
     transaction.commit().await?;
-    Ok(Json(Account { name: request.name.into(), is_archived: request.is_archived, version, ..account }))
+    Ok(Json(Account {
+        name: request.name.into(),
+        is_archived: request.is_archived,
+        version,
+        ..account
+    }))
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]
@@ -186,16 +209,21 @@ pub(super) struct CorrectBalanceRequest {
 pub(super) async fn correct_balance(
     State(state): State<AppState>,
     member: Member<CanManage>,
-    Path((_, account_id)): Path<(Uuid, Uuid)>,
+    Path((_space_id, account_id)): Path<(Uuid, Uuid)>,
     Json(request): Json<CorrectBalanceRequest>,
 ) -> ApiResult<Json<PostingResponse>> {
     let content = (account_id, &request);
-    let mut posting = match begin_posting(&state.pool, &member, request.id, &request.options, &content).await? {
-        PostingStart::Replay(response) => return Ok(Json(response)),
-        PostingStart::New(posting) => posting,
-    };
+    let mut posting =
+        match begin_posting(&state.pool, &member, request.id, &request.options, &content).await? {
+            PostingStart::Replay(response) => return Ok(Json(response)),
+            PostingStart::New(posting) => posting,
+        };
     let account = load_account(posting.get_connection(), member.space_id, account_id).await?;
-    let balance = account.kind.convert_stated_balance("actualBalanceCentavos", request.actual_balance_centavos)?;
-    posting.correct_balance(&account, balance, &request.reason).await?;
+    let balance = account
+        .kind
+        .convert_stated_balance("actualBalanceCentavos", request.actual_balance_centavos)?;
+    posting
+        .correct_balance(&account, balance, &request.reason)
+        .await?;
     Ok(Json(posting.commit().await?))
 }

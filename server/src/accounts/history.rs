@@ -41,7 +41,7 @@ struct AccountHistoryItem {
 pub(super) async fn get_account_history(
     State(state): State<AppState>,
     member: Member<CanView>,
-    Path((_, account_id)): Path<(Uuid, Uuid)>,
+    Path((_space_id, account_id)): Path<(Uuid, Uuid)>,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<AccountHistory>> {
     let mut snapshot = begin_snapshot(&state.pool).await?;
@@ -69,11 +69,19 @@ pub(super) async fn get_account_history(
     snapshot.commit().await?;
 
     let items = build_items(entries, account_id, newest_balance);
-    Ok(Json(AccountHistory { account, items, next_cursor }))
+    Ok(Json(AccountHistory {
+        account,
+        items,
+        next_cursor,
+    }))
 }
 
 /// Whole months come from the monthly totals, so at most one month of lines is summed.
-async fn load_balance_before(connection: &mut PgConnection, account: &Account, cursor: Cursor) -> ApiResult<Centavos> {
+async fn load_balance_before(
+    connection: &mut PgConnection,
+    account: &Account,
+    cursor: Cursor,
+) -> ApiResult<Centavos> {
     let net = sqlx::query_scalar!(
         r#"SELECT coalesce(sum(net_centavos), 0)::bigint AS "net!" FROM (
                SELECT net_centavos FROM monthly_totals WHERE account_id = $1 AND month < $2
@@ -91,17 +99,29 @@ async fn load_balance_before(connection: &mut PgConnection, account: &Account, c
     Ok(account.opening_balance_centavos + Centavos(net))
 }
 
-fn build_items(entries: Vec<EntrySummary>, account_id: Uuid, newest_balance: Centavos) -> Vec<AccountHistoryItem> {
+fn build_items(
+    entries: Vec<EntrySummary>,
+    account_id: Uuid,
+    newest_balance: Centavos,
+) -> Vec<AccountHistoryItem> {
     let mut balance_centavos = newest_balance;
     let mut items = Vec::with_capacity(entries.len());
     for entry in entries {
         let net_centavos = entry
             .lines
             .iter()
-            .filter(|line| line.account.as_ref().is_some_and(|account| account.id == account_id))
+            .filter(|line| {
+                line.account
+                    .as_ref()
+                    .is_some_and(|account| account.id == account_id)
+            })
             .map(|line| line.direction.apply_sign(line.amount_centavos))
             .sum();
-        items.push(AccountHistoryItem { entry, net_centavos, balance_centavos });
+        items.push(AccountHistoryItem {
+            entry,
+            net_centavos,
+            balance_centavos,
+        });
         balance_centavos -= net_centavos;
     }
     items

@@ -39,9 +39,17 @@ impl AccountKind {
     /// balance. `field` names it in the request.
     fn convert_stated_balance(self, field: &str, stated: Centavos) -> ApiResult<Centavos> {
         let is_card = self == Self::Credit;
-        let minimum = if is_card { -Centavos::MAX_AMOUNT } else { Centavos::ZERO };
+        let minimum = if is_card {
+            -Centavos::MAX_AMOUNT
+        } else {
+            Centavos::ZERO
+        };
         if !(minimum..=Centavos::MAX_AMOUNT).contains(&stated) {
-            let reason = format!("must be {} to {} centavos", minimum.0, Centavos::MAX_AMOUNT.0);
+            let reason = format!(
+                "must be {} to {} centavos",
+                minimum.0,
+                Centavos::MAX_AMOUNT.0
+            );
             return Err(ApiError::invalid_field(field, reason));
         }
         Ok(if is_card { -stated } else { stated })
@@ -68,7 +76,10 @@ pub struct Account {
 impl Account {
     pub fn require_active(&self) -> ApiResult<()> {
         if self.is_archived {
-            return Err(ApiError::AccountArchived { account_id: self.id, account_name: self.name.clone() });
+            return Err(ApiError::AccountArchived {
+                account_id: self.id,
+                account_name: self.name.clone(),
+            });
         }
         Ok(())
     }

@@ -5,7 +5,10 @@ use super::{Account, AccountKind};
 use crate::error::{ApiError, ApiResult};
 
 /// Oldest first, archived ones included.
-pub async fn load_accounts(connection: &mut PgConnection, space_id: Uuid) -> ApiResult<Vec<Account>> {
+pub async fn load_accounts(
+    connection: &mut PgConnection,
+    space_id: Uuid,
+) -> ApiResult<Vec<Account>> {
     query_accounts(connection, space_id, None).await
 }
 
@@ -19,8 +22,15 @@ pub async fn load_accounts_by_id(
 }
 
 /// Fails with 404 when the space has no such account.
-pub async fn load_account(connection: &mut PgConnection, space_id: Uuid, account_id: Uuid) -> ApiResult<Account> {
-    load_accounts_by_id(connection, space_id, &[account_id]).await?.pop().ok_or(ApiError::NotFound)
+pub async fn load_account(
+    connection: &mut PgConnection,
+    space_id: Uuid,
+    account_id: Uuid,
+) -> ApiResult<Account> {
+    load_accounts_by_id(connection, space_id, &[account_id])
+        .await?
+        .pop()
+        .ok_or(ApiError::NotFound)
 }
 
 async fn query_accounts(

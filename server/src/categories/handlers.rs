@@ -41,15 +41,22 @@ impl TryFrom<String> for CategoryIcon {
     type Error = String;
 
     fn try_from(name: String) -> Result<Self, String> {
-        let is_slug = name.bytes().all(|byte| matches!(byte, b'a'..=b'z' | b'0'..=b'9' | b'-'));
+        let is_slug = name
+            .bytes()
+            .all(|byte| matches!(byte, b'a'..=b'z' | b'0'..=b'9' | b'-'));
         if is_slug && (1..=MAX_ICON_LENGTH).contains(&name.len()) {
             return Ok(Self(name));
         }
-        Err(format!("must have 1 to {MAX_ICON_LENGTH} lowercase letters, digits and hyphens"))
+        Err(format!(
+            "must have 1 to {MAX_ICON_LENGTH} lowercase letters, digits and hyphens"
+        ))
     }
 }
 
-async fn load_categories(executor: impl PgExecutor<'_>, space_id: Uuid) -> ApiResult<Vec<Category>> {
+async fn load_categories(
+    executor: impl PgExecutor<'_>,
+    space_id: Uuid,
+) -> ApiResult<Vec<Category>> {
     Ok(sqlx::query_as!(
         Category,
         r#"SELECT id, name, icon, kind AS "kind: CategoryKind", is_archived, version
@@ -62,7 +69,10 @@ async fn load_categories(executor: impl PgExecutor<'_>, space_id: Uuid) -> ApiRe
 
 /// List the categories, archived ones included
 #[utoipa::path(get, path = "/spaces/{spaceId}/categories", tag = "categories", responses((status = OK, body = Vec<Category>)))]
-pub(super) async fn list_categories(State(state): State<AppState>, member: Member<CanView>) -> ApiResult<Json<Vec<Category>>> {
+pub(super) async fn list_categories(
+    State(state): State<AppState>,
+    member: Member<CanView>,
+) -> ApiResult<Json<Vec<Category>>> {
     Ok(Json(load_categories(&state.pool, member.space_id).await?))
 }
 
@@ -86,14 +96,25 @@ pub(super) async fn create_category(
     let categories = load_categories(&mut *transaction, member.space_id).await?;
     let category_count = categories.len() as i64;
     let created_earlier = categories.into_iter().find(|category| {
-        (category.id, category.name.as_str(), &category.icon, category.kind)
-            == (request.id, request.name.as_str(), &request.icon.0, request.kind)
+        (
+            category.id,
+            category.name.as_str(),
+            &category.icon,
+            category.kind,
+        ) == (
+            request.id,
+            request.name.as_str(),
+            &request.icon.0,
+            request.kind,
+        )
     });
     if let Some(category) = created_earlier {
         return Ok(Json(category));
     }
     if category_count >= MAX_CATEGORIES_PER_SPACE {
-        return Err(ApiError::LimitReached { limit: MAX_CATEGORIES_PER_SPACE });
+        return Err(ApiError::LimitReached {
+            limit: MAX_CATEGORIES_PER_SPACE,
+        });
     }
     let category = sqlx::query_as!(
         Category,
@@ -129,7 +150,7 @@ pub(super) struct UpdateCategoryRequest {
 pub(super) async fn update_category(
     State(state): State<AppState>,
     member: Member<CanManage>,
-    Path((_, category_id)): Path<(Uuid, Uuid)>,
+    Path((_space_id, category_id)): Path<(Uuid, Uuid)>,
     Json(request): Json<UpdateCategoryRequest>,
 ) -> ApiResult<Json<Category>> {
     let updated_category = sqlx::query_as!(
@@ -160,5 +181,11 @@ pub(super) async fn update_category(
     .fetch_optional(&state.pool)
     .await?
     .ok_or(ApiError::NotFound)?;
-    Err(build_version_conflict(&state.pool, member.space_id, current.version, current.edited_by).await)
+    Err(build_version_conflict(
+        &state.pool,
+        member.space_id,
+        current.version,
+        current.edited_by,
+    )
+    .await)
 }

@@ -14,7 +14,12 @@ const PERSONAL: &[InitialCategory] = &[
     (Expense, "silverware-fork-knife", "Food", "Pagkain"),
     (Expense, "cart-outline", "Groceries", "Grocery"),
     (Expense, "bus", "Transport", "Pamasahe"),
-    (Expense, "lightning-bolt-outline", "Utilities", "Ilaw at tubig"),
+    (
+        Expense,
+        "lightning-bolt-outline",
+        "Utilities",
+        "Ilaw at tubig",
+    ),
     (Expense, "home-outline", "Rent", "Upa"),
     (Expense, "cellphone", "Load", "Load"),
     (Expense, "medical-bag", "Health", "Kalusugan"),
@@ -31,7 +36,12 @@ const PERSONAL: &[InitialCategory] = &[
 
 const BUSINESS: &[InitialCategory] = &[
     (Expense, "basket-outline", "Stock", "Paninda"),
-    (Expense, "lightning-bolt-outline", "Utilities", "Ilaw at tubig"),
+    (
+        Expense,
+        "lightning-bolt-outline",
+        "Utilities",
+        "Ilaw at tubig",
+    ),
     (Expense, "home-outline", "Rent", "Upa"),
     (Expense, "truck-outline", "Transport", "Biyahe"),
     (Expense, "package-variant-closed", "Supplies", "Gamit"),
@@ -49,7 +59,12 @@ const BUSINESS: &[InitialCategory] = &[
 const FAMILY: &[InitialCategory] = &[
     (Expense, "cart-outline", "Groceries", "Grocery"),
     (Expense, "silverware-fork-knife", "Food", "Pagkain"),
-    (Expense, "lightning-bolt-outline", "Utilities", "Ilaw at tubig"),
+    (
+        Expense,
+        "lightning-bolt-outline",
+        "Utilities",
+        "Ilaw at tubig",
+    ),
     (Expense, "home-outline", "Rent", "Upa"),
     (Expense, "school-outline", "School", "Eskwela"),
     (Expense, "bus", "Transport", "Pamasahe"),
@@ -94,15 +109,20 @@ pub async fn insert_initial_categories(
         Some(GroupPurpose::Friends) => FRIENDS,
         Some(GroupPurpose::SavingsClub) => SAVINGS_CLUB,
     };
-    let language = sqlx::query_scalar!(r#"SELECT language AS "language: Language" FROM users WHERE id = $1"#, owner_id)
-        .fetch_one(&mut *connection)
-        .await?;
+    let language = sqlx::query_scalar!(
+        r#"SELECT language AS "language: Language" FROM users WHERE id = $1"#,
+        owner_id
+    )
+    .fetch_one(&mut *connection)
+    .await?;
     let (kinds, icons, names): (Vec<CategoryKind>, Vec<&str>, Vec<&str>) = categories
         .iter()
-        .map(|&(kind, icon, english_name, filipino_name)| match language {
-            Language::En => (kind, icon, english_name),
-            Language::Fil => (kind, icon, filipino_name),
-        })
+        .map(
+            |&(kind, icon, english_name, filipino_name)| match language {
+                Language::En => (kind, icon, english_name),
+                Language::Fil => (kind, icon, filipino_name),
+            },
+        )
         .collect();
     sqlx::query!(
         "INSERT INTO categories (id, space_id, kind, icon, name, position)

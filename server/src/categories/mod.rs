@@ -12,7 +12,10 @@ use crate::state::AppState;
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .routes(routes!(handlers::list_categories, handlers::create_category))
+        .routes(routes!(
+            handlers::list_categories,
+            handlers::create_category
+        ))
         .routes(routes!(handlers::update_category))
 }
 

@@ -7,7 +7,10 @@ use uuid::Uuid;
 use crate::{
     error::ApiResult,
     extract::Json,
-    ledger::{EntryType, LineRequest, NewEntry, NewLine, PostingOptions, PostingResponse, PostingStart, begin_posting},
+    ledger::{
+        EntryType, LineRequest, NewEntry, NewLine, PostingOptions, PostingResponse, PostingStart,
+        begin_posting,
+    },
     membership::{CanAdd, Member},
     money::Amount,
     state::AppState,
@@ -69,16 +72,22 @@ pub(super) async fn create_entry(
     member: Member<CanAdd>,
     Json(request): Json<CreateEntryRequest>,
 ) -> ApiResult<Json<PostingResponse>> {
-    let mut posting = match begin_posting(&state.pool, &member, request.id, &request.options, &request).await? {
-        PostingStart::Replay(response) => return Ok(Json(response)),
-        PostingStart::New(posting) => posting,
-    };
+    let mut posting =
+        match begin_posting(&state.pool, &member, request.id, &request.options, &request).await? {
+            PostingStart::Replay(response) => return Ok(Json(response)),
+            PostingStart::New(posting) => posting,
+        };
     let entry = NewEntry {
         lines: request.lines.iter().map(NewLine::from).collect(),
         due_date: request.due_date,
         counterparty: request.counterparty.map(String::from),
         category_id: request.category_id,
-        ..NewEntry::new(request.entry_type.into(), request.amount_centavos.into(), request.date, &request.note)
+        ..NewEntry::new(
+            request.entry_type.into(),
+            request.amount_centavos.into(),
+            request.date,
+            &request.note,
+        )
     };
     posting.post_entries(&[entry]).await?;
     Ok(Json(posting.commit().await?))

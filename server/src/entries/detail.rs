@@ -9,8 +9,8 @@ use crate::{
     error::ApiResult,
     extract::{Json, Path},
     ledger::{
-        EntryChanges, EntryPermissions, EntrySummary, begin_locked, begin_snapshot, edit_entry, load_entry_summaries,
-        load_entry_summary,
+        EntryChanges, EntryPermissions, EntrySummary, begin_locked, begin_snapshot, edit_entry,
+        load_entry_summaries, load_entry_summary,
     },
     membership::{CanAdd, CanView, Member, Membership},
     person_summary::{PersonSummary, load_person_summaries_by_id},
@@ -46,7 +46,7 @@ struct EntryEvent {
 pub(super) async fn get_entry(
     State(state): State<AppState>,
     member: Member<CanView>,
-    Path((_, entry_id)): Path<(Uuid, Uuid)>,
+    Path((_space_id, entry_id)): Path<(Uuid, Uuid)>,
 ) -> ApiResult<Json<EntryDetail>> {
     let mut snapshot = begin_snapshot(&state.pool).await?;
     let detail = load_detail(&mut snapshot, &member, entry_id).await?;
@@ -61,7 +61,7 @@ pub(super) async fn get_entry(
 pub(super) async fn update_entry(
     State(state): State<AppState>,
     member: Member<CanAdd>,
-    Path((_, entry_id)): Path<(Uuid, Uuid)>,
+    Path((_space_id, entry_id)): Path<(Uuid, Uuid)>,
     Json(changes): Json<EntryChanges>,
 ) -> ApiResult<Json<EntryDetail>> {
     let mut transaction = begin_locked(&state.pool, member.space_id).await?;
@@ -71,7 +71,11 @@ pub(super) async fn update_entry(
     Ok(Json(detail))
 }
 
-async fn load_detail(connection: &mut PgConnection, member: &Membership, entry_id: Uuid) -> ApiResult<EntryDetail> {
+async fn load_detail(
+    connection: &mut PgConnection,
+    member: &Membership,
+    entry_id: Uuid,
+) -> ApiResult<EntryDetail> {
     let entry = load_entry_summary(connection, member.space_id, entry_id).await?;
     let row = sqlx::query!(
         r#"SELECT edited_by, edited_at, cancelled_by, cancelled_at, reversed_by, reversed_at,
@@ -90,13 +94,21 @@ async fn load_detail(connection: &mut PgConnection, member: &Membership, entry_i
     .fetch_one(&mut *connection)
     .await?;
 
-    let person_ids: Vec<Uuid> = [row.edited_by, row.cancelled_by, row.reversed_by].into_iter().flatten().collect();
-    let people = load_person_summaries_by_id(&mut *connection, member.space_id, &person_ids).await?;
+    let person_ids: Vec<Uuid> = [row.edited_by, row.cancelled_by, row.reversed_by]
+        .into_iter()
+        .flatten()
+        .collect();
+    let people =
+        load_person_summaries_by_id(&mut *connection, member.space_id, &person_ids).await?;
     let build_event = |person_id: Option<Uuid>, at: Option<DateTime<Utc>>| {
-        Some(EntryEvent { by: people.get(&person_id?)?.clone(), at: at? })
+        Some(EntryEvent {
+            by: people.get(&person_id?)?.clone(),
+            at: at?,
+        })
     };
     Ok(EntryDetail {
-        linked_entries: load_entry_summaries(connection, member.space_id, &row.linked_entry_ids).await?,
+        linked_entries: load_entry_summaries(connection, member.space_id, &row.linked_entry_ids)
+            .await?,
         edited: build_event(row.edited_by, row.edited_at),
         cancelled: build_event(row.cancelled_by, row.cancelled_at),
         reversed: build_event(row.reversed_by, row.reversed_at),

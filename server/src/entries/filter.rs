@@ -42,7 +42,8 @@ pub(super) struct FilterQuery {
 
 // Each source has the columns that its conditions name, and `counted_centavos` for the totals.
 // That is null for a reversed entry and for its mirror.
-const ENTRIES: &str = "SELECT *, CASE WHEN is_active THEN amount_centavos END AS counted_centavos FROM entries";
+const ENTRIES: &str =
+    "SELECT *, CASE WHEN is_active THEN amount_centavos END AS counted_centavos FROM entries";
 const ACCOUNT_LINES: &str = "
     SELECT id, entries.space_id, type, category_id, created_by, search_text,
            entries.amount_centavos, lender_person_id, borrower_person_id, person_id,
@@ -61,24 +62,41 @@ pub(super) struct Filter {
 }
 
 impl Filter {
-    pub async fn resolve(connection: &mut PgConnection, space_id: Uuid, query: FilterQuery) -> ApiResult<Self> {
+    pub async fn resolve(
+        connection: &mut PgConnection,
+        space_id: Uuid,
+        query: FilterQuery,
+    ) -> ApiResult<Self> {
         for (field, date) in [("from", query.from), ("to", query.to)] {
             date.map_or(Ok(()), |date| check_date_range(field, date))?;
         }
-        let search = Search::resolve(connection, space_id, query.search.as_deref().unwrap_or_default()).await?;
-        Ok(Self { space_id, query, search })
+        let search = Search::resolve(
+            connection,
+            space_id,
+            query.search.as_deref().unwrap_or_default(),
+        )
+        .await?;
+        Ok(Self {
+            space_id,
+            query,
+            search,
+        })
     }
 
     /// Starts `SELECT columns … WHERE …` over the matching entries, one row each.
     pub fn select_entries(&self, columns: &str) -> QueryBuilder<Postgres> {
-        let source = if self.query.account_id.is_some() { ACCOUNT_LINES } else { ENTRIES };
+        let source = if self.query.account_id.is_some() {
+            ACCOUNT_LINES
+        } else {
+            ENTRIES
+        };
         self.select_from(source, columns)
     }
 
     /// Like [`Self::select_entries`] for sums. Reads the monthly totals when they can answer.
     pub fn select_sums(&self, columns: &str) -> QueryBuilder<Postgres> {
-        let has_whole_months =
-            self.query.from.is_none_or(|date| date.day() == 1) && self.query.to.is_none_or(is_month_end);
+        let has_whole_months = self.query.from.is_none_or(|date| date.day() == 1)
+            && self.query.to.is_none_or(is_month_end);
         if has_whole_months && self.search.is_none() && self.query.author_id.is_none() {
             self.select_from(MONTHLY_TOTALS, columns)
         } else {
@@ -88,7 +106,9 @@ impl Filter {
 
     fn select_from(&self, source: &str, columns: &str) -> QueryBuilder<Postgres> {
         let filter = &self.query;
-        let mut query = QueryBuilder::new(format!("SELECT {columns} FROM ({source}) AS source WHERE space_id = "));
+        let mut query = QueryBuilder::new(format!(
+            "SELECT {columns} FROM ({source}) AS source WHERE space_id = "
+        ));
         query.push_bind(self.space_id);
         match filter.types.0.as_slice() {
             [] => {}

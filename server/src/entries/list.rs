@@ -82,27 +82,55 @@ pub(super) async fn list_entries(
     Ok(Json(entry_page))
 }
 
-async fn load_keys(connection: &mut PgConnection, filter: &Filter, page: &PageQuery) -> ApiResult<Vec<EntryKey>> {
+async fn load_keys(
+    connection: &mut PgConnection,
+    filter: &Filter,
+    page: &PageQuery,
+) -> ApiResult<Vec<EntryKey>> {
     let mut query = filter.select_entries("id, date, sequence");
     if let Some(cursor) = page.cursor {
-        query.push(" AND (date, sequence) < (").push_bind(cursor.date);
+        query
+            .push(" AND (date, sequence) < (")
+            .push_bind(cursor.date);
         query.push(", ").push_bind(cursor.sequence).push(")");
     }
-    query.push(" ORDER BY date DESC, sequence DESC LIMIT ").push_bind(page.get_row_limit()?);
-    Ok(query.build_query_as().persistent(false).fetch_all(connection).await?)
+    query
+        .push(" ORDER BY date DESC, sequence DESC LIMIT ")
+        .push_bind(page.get_row_limit()?);
+    Ok(query
+        .build_query_as()
+        .persistent(false)
+        .fetch_all(connection)
+        .await?)
 }
 
-async fn load_daily_totals(connection: &mut PgConnection, filter: &Filter, keys: &[EntryKey]) -> ApiResult<Vec<DailyTotals>> {
+async fn load_daily_totals(
+    connection: &mut PgConnection,
+    filter: &Filter,
+    keys: &[EntryKey],
+) -> ApiResult<Vec<DailyTotals>> {
     let (Some(newest), Some(oldest)) = (keys.first(), keys.last()) else {
         return Ok(Vec::new());
     };
     let mut query = filter.select_entries(&format!("date, {TOTAL_COLUMNS}"));
-    query.push(" AND date BETWEEN ").push_bind(oldest.date).push(" AND ").push_bind(newest.date);
+    query
+        .push(" AND date BETWEEN ")
+        .push_bind(oldest.date)
+        .push(" AND ")
+        .push_bind(newest.date);
     query.push(" GROUP BY date ORDER BY date DESC");
-    Ok(query.build_query_as().persistent(false).fetch_all(connection).await?)
+    Ok(query
+        .build_query_as()
+        .persistent(false)
+        .fetch_all(connection)
+        .await?)
 }
 
 async fn load_totals(connection: &mut PgConnection, filter: &Filter) -> ApiResult<EntryTotals> {
     let mut query = filter.select_sums(TOTAL_COLUMNS);
-    Ok(query.build_query_as().persistent(false).fetch_one(connection).await?)
+    Ok(query
+        .build_query_as()
+        .persistent(false)
+        .fetch_one(connection)
+        .await?)
 }

@@ -74,7 +74,15 @@ pub(super) async fn reverse_entry(
     Path(entry_id): Path<Uuid>,
     Json(request): Json<ReverseEntryRequest>,
 ) -> ApiResult<Json<PostingResponse>> {
-    let mut posting = match begin_posting(&state.pool, &member, request.id, &request.options, &entry_id).await? {
+    let mut posting = match begin_posting(
+        &state.pool,
+        &member,
+        request.id,
+        &request.options,
+        &entry_id,
+    )
+    .await?
+    {
         PostingStart::Replay(response) => return Ok(Json(response)),
         PostingStart::New(posting) => posting,
     };

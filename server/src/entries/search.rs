@@ -19,11 +19,16 @@ pub(super) struct Search {
 
 impl Search {
     /// Returns `None` for a blank `input`.
-    pub async fn resolve(connection: &mut PgConnection, space_id: Uuid, input: &str) -> ApiResult<Option<Self>> {
+    pub async fn resolve(
+        connection: &mut PgConnection,
+        space_id: Uuid,
+        input: &str,
+    ) -> ApiResult<Option<Self>> {
         if input.trim().is_empty() {
             return Ok(None);
         }
-        let term = validate_text(input, MAX_TERM_LENGTH).map_err(|reason| ApiError::invalid_field("search", reason))?;
+        let term = validate_text(input, MAX_TERM_LENGTH)
+            .map_err(|reason| ApiError::invalid_field("search", reason))?;
         let person_ids = sqlx::query_scalar!(
             r#"SELECT id AS "id!" FROM person_summaries
                WHERE space_id = $1 AND normalize_search_text(name) LIKE (SELECT build_search_pattern($2))"#,
@@ -32,19 +37,31 @@ impl Search {
         )
         .fetch_all(connection)
         .await?;
-        Ok(Some(Self { centavo_range: parse_centavo_range(&term), term, person_ids }))
+        Ok(Some(Self {
+            centavo_range: parse_centavo_range(&term),
+            term,
+            person_ids,
+        }))
     }
 
     /// Each alternative has an index, so a rare term reads only its matches.
     pub fn push_condition(&self, query: &mut QueryBuilder<Postgres>) {
-        query.push(" AND (search_text LIKE build_search_pattern(").push_bind(&self.term).push(")");
+        query
+            .push(" AND (search_text LIKE build_search_pattern(")
+            .push_bind(&self.term)
+            .push(")");
         if let Some(range) = &self.centavo_range {
-            query.push(" OR amount_centavos BETWEEN ").push_bind(range.start());
+            query
+                .push(" OR amount_centavos BETWEEN ")
+                .push_bind(range.start());
             query.push(" AND ").push_bind(range.end());
         }
         if !self.person_ids.is_empty() {
             for column in ["lender_person_id", "borrower_person_id", "person_id"] {
-                query.push(format_args!(" OR {column} = ANY(")).push_bind(&self.person_ids).push(")");
+                query
+                    .push(format_args!(" OR {column} = ANY("))
+                    .push_bind(&self.person_ids)
+                    .push(")");
             }
         }
         query.push(")");
@@ -61,7 +78,9 @@ fn parse_centavo_range(term: &str) -> Option<RangeInclusive<i64>> {
         _ => (figure, ""),
     };
     let digits = format!("{}{fraction:0<2}", pesos.replace(',', ""));
-    if !digits.bytes().all(|byte| byte.is_ascii_digit()) || (pesos.is_empty() && fraction.is_empty()) {
+    if !digits.bytes().all(|byte| byte.is_ascii_digit())
+        || (pesos.is_empty() && fraction.is_empty())
+    {
         return None;
     }
     let centavos: i64 = digits.parse().ok()?;
@@ -89,7 +108,15 @@ mod tests {
 
     #[test]
     fn any_other_term_gives_no_amount() {
-        for term in ["rice", "₱", ".", "-5", "1.005", "50%", "99999999999999999999"] {
+        for term in [
+            "rice",
+            "₱",
+            ".",
+            "-5",
+            "1.005",
+            "50%",
+            "99999999999999999999",
+        ] {
             assert_eq!(parse_centavo_range(term), None, "{term}");
         }
     }

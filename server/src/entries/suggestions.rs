@@ -41,7 +41,10 @@ struct NameSuggestion {
 
 /// List recent notes and names
 #[utoipa::path(get, path = "/spaces/{spaceId}/suggestions", tag = "entries", responses((status = OK, body = Suggestions)))]
-pub(super) async fn list_suggestions(State(state): State<AppState>, member: Member<CanView>) -> ApiResult<Json<Suggestions>> {
+pub(super) async fn list_suggestions(
+    State(state): State<AppState>,
+    member: Member<CanView>,
+) -> ApiResult<Json<Suggestions>> {
     let rows = sqlx::query!(
         r#"SELECT recent.type AS "entry_type!: EntryType", note AS "note!", counterparty,
                   categories.id AS "category_id?"
@@ -64,7 +67,11 @@ pub(super) async fn list_suggestions(State(state): State<AppState>, member: Memb
     for row in rows {
         let entry_type = row.entry_type;
         if seen_notes.insert((entry_type, row.note.to_lowercase())) {
-            suggestions.notes.push(NoteSuggestion { entry_type, note: row.note, category_id: row.category_id });
+            suggestions.notes.push(NoteSuggestion {
+                entry_type,
+                note: row.note,
+                category_id: row.category_id,
+            });
         }
         if let Some(name) = row.counterparty
             && seen_names.insert((entry_type, name.to_lowercase()))

@@ -33,7 +33,10 @@ pub async fn load_later_counts(
     date: NaiveDate,
     saved_at: DateTime<Utc>,
 ) -> ApiResult<Vec<LaterCount>> {
-    let account_ids: Vec<Uuid> = movements.iter().map(|movement| movement.account.id).collect();
+    let account_ids: Vec<Uuid> = movements
+        .iter()
+        .map(|movement| movement.account.id)
+        .collect();
     // A space's date is at most one day behind UTC.
     let earliest_date = date.min(saved_at.date_naive() - Days::new(1));
     Ok(sqlx::query_as!(
@@ -61,7 +64,10 @@ pub fn offset_movements(
 ) -> ApiResult<Vec<Offset>> {
     let mut offsets = Vec::new();
     let mut unanswered_counts = Vec::new();
-    for Movement { account, net } in movements.iter_mut().filter(|movement| movement.net != Centavos::ZERO) {
+    for Movement { account, net } in movements
+        .iter_mut()
+        .filter(|movement| movement.net != Centavos::ZERO)
+    {
         let mut account_counts = counts.iter().filter(|count| count.account_id == account.id);
         let Some(first_count) = account_counts.clone().next() else {
             continue;
@@ -81,11 +87,16 @@ pub fn offset_movements(
             }
         };
         let entry = NewEntry::build_adjustment(account.id, -*net, including_count.date, note);
-        offsets.extend(entry.map(|entry| Offset { balance_count_id: including_count.id, entry }));
+        offsets.extend(entry.map(|entry| Offset {
+            balance_count_id: including_count.id,
+            entry,
+        }));
         *net = Centavos::ZERO;
     }
     if !unanswered_counts.is_empty() {
-        return Err(ApiError::BalanceCountAnswerRequired { accounts: unanswered_counts });
+        return Err(ApiError::BalanceCountAnswerRequired {
+            accounts: unanswered_counts,
+        });
     }
     Ok(offsets)
 }

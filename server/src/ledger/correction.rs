@@ -5,9 +5,17 @@ use crate::{accounts::Account, error::ApiResult, money::Centavos};
 
 impl Posting<'_> {
     /// Records that `account` held `actual_balance` at Save, and posts the difference unless it is zero.
-    pub async fn correct_balance(&mut self, account: &Account, actual_balance: Centavos, reason: &str) -> ApiResult<()> {
+    pub async fn correct_balance(
+        &mut self,
+        account: &Account,
+        actual_balance: Centavos,
+        reason: &str,
+    ) -> ApiResult<()> {
         account.require_active()?;
-        let saved_date = self.saved_at.with_timezone(&self.member.time_zone).date_naive();
+        let saved_date = self
+            .saved_at
+            .with_timezone(&self.member.time_zone)
+            .date_naive();
         let date = saved_date.max(account.opening_date);
         // A queued count cannot include the money that moved while it waited.
         let net_since_save = sqlx::query_scalar!(

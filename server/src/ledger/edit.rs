@@ -46,12 +46,18 @@ impl EntryPermissions {
         let can_edit = is_active && is_manager_or(Some(entry.author.id));
         let can_edit_due_date = match entry.entry_type {
             // A borrower must not postpone their own debt.
-            EntryType::Loan => is_active && is_manager_or(entry.lender.as_ref().map(|lender| lender.id)),
+            EntryType::Loan => {
+                is_active && is_manager_or(entry.lender.as_ref().map(|lender| lender.id))
+            }
             entry_type => can_edit && entry_type.allows_due_date(),
         };
         // An offset is reversed with the entry that it belongs to.
         let can_reverse = is_active && member.is_manager() && !entry.is_balance_count_offset;
-        Self { can_edit, can_edit_due_date, can_reverse }
+        Self {
+            can_edit,
+            can_edit_due_date,
+            can_reverse,
+        }
     }
 }
 
@@ -75,13 +81,22 @@ pub async fn edit_entry(
         return Err(ApiError::Forbidden);
     }
     if changes.version != entry.version {
-        let editor_id = sqlx::query_scalar!("SELECT edited_by FROM entries WHERE id = $1", entry_id)
-            .fetch_one(&mut *connection)
-            .await?;
-        return Err(build_version_conflict(connection, member.space_id, entry.version, editor_id).await);
+        let editor_id =
+            sqlx::query_scalar!("SELECT edited_by FROM entries WHERE id = $1", entry_id)
+                .fetch_one(&mut *connection)
+                .await?;
+        return Err(
+            build_version_conflict(connection, member.space_id, entry.version, editor_id).await,
+        );
     }
     validate_due_date(entry.entry_type, changes.due_date)?;
-    check_category(connection, member.space_id, entry.entry_type, changes.category_id).await?;
+    check_category(
+        connection,
+        member.space_id,
+        entry.entry_type,
+        changes.category_id,
+    )
+    .await?;
 
     let category_id = entry.category.map(|category| category.id);
     let changes_details = changes.note.as_str() != entry.note
@@ -94,7 +109,14 @@ pub async fn edit_entry(
     }
 
     if changes.category_id != category_id {
-        move_category(connection, member.space_id, entry_id, category_id, changes.category_id).await?;
+        move_category(
+            connection,
+            member.space_id,
+            entry_id,
+            category_id,
+            changes.category_id,
+        )
+        .await?;
     }
     sqlx::query!(
         "UPDATE entries
@@ -129,8 +151,12 @@ async fn move_category(
     .fetch_all(&mut *connection)
     .await?;
     store::subtract_from_monthly_totals(connection, space_id, &entry_ids).await?;
-    sqlx::query!("UPDATE entries SET category_id = $2 WHERE id = ANY($1)", &entry_ids, new_category_id)
-        .execute(&mut *connection)
-        .await?;
+    sqlx::query!(
+        "UPDATE entries SET category_id = $2 WHERE id = ANY($1)",
+        &entry_ids,
+        new_category_id
+    )
+    .execute(&mut *connection)
+    .await?;
     store::add_to_monthly_totals(connection, &entry_ids).await
 }

@@ -23,21 +23,34 @@ pub async fn load_movements(
     space_id: Uuid,
     entries: &[NewEntry],
 ) -> ApiResult<Vec<Movement>> {
-    let lines = || entries.iter().flat_map(|entry| entry.lines.iter().enumerate());
+    let lines = || {
+        entries
+            .iter()
+            .flat_map(|entry| entry.lines.iter().enumerate())
+    };
     let account_ids: Vec<Uuid> = lines().filter_map(|(_, line)| line.account_id).collect();
     let mut movements: Vec<Movement> = load_accounts_by_id(connection, space_id, &account_ids)
         .await?
         .into_iter()
-        .map(|account| Movement { account, net: Centavos::ZERO })
+        .map(|account| Movement {
+            account,
+            net: Centavos::ZERO,
+        })
         .collect();
 
     for (index, line) in lines() {
         let Some(account_id) = line.account_id else {
             continue;
         };
-        let Some(movement) = movements.iter_mut().find(|movement| movement.account.id == account_id) else {
+        let Some(movement) = movements
+            .iter_mut()
+            .find(|movement| movement.account.id == account_id)
+        else {
             let field = format!("lines[{index}].accountId");
-            return Err(ApiError::invalid_field(field, "must name an account of this space"));
+            return Err(ApiError::invalid_field(
+                field,
+                "must name an account of this space",
+            ));
         };
         movement.account.require_active()?;
         movement.net += line.direction.apply_sign(line.amount);

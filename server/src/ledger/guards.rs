@@ -42,6 +42,8 @@ async fn check_payments(
     match (payment_id, removal) {
         (None, _) => Ok(()),
         (Some(_), Removal::Undo) => Err(ApiError::EntryHasDependents),
-        (Some(payment_entry_id), Removal::Reversal) => Err(ApiError::BillHasPayments { payment_entry_id }),
+        (Some(payment_entry_id), Removal::Reversal) => {
+            Err(ApiError::BillHasPayments { payment_entry_id })
+        }
     }
 }

@@ -61,7 +61,13 @@ impl From<&LineRequest> for NewLine {
 
 impl NewLine {
     pub fn for_account(account_id: Uuid, direction: Direction, amount: Centavos) -> Self {
-        Self { account_id: Some(account_id), covered_by_person_id: None, is_waived: false, direction, amount }
+        Self {
+            account_id: Some(account_id),
+            covered_by_person_id: None,
+            is_waived: false,
+            direction,
+            amount,
+        }
     }
 }
 
@@ -85,7 +91,12 @@ impl NewEntry {
     }
 
     /// An adjustment that adds the signed `net` to the account, or `None` when `net` is zero.
-    pub(super) fn build_adjustment(account_id: Uuid, net: Centavos, date: NaiveDate, note: &str) -> Option<Self> {
+    pub(super) fn build_adjustment(
+        account_id: Uuid,
+        net: Centavos,
+        date: NaiveDate,
+        note: &str,
+    ) -> Option<Self> {
         let direction = Direction::from_net(net)?;
         Some(Self {
             lines: vec![NewLine::for_account(account_id, direction, net.abs())],
@@ -95,14 +106,17 @@ impl NewEntry {
 
     /// One loan for each covered line that is not waived.
     pub(super) fn build_linked_loans(&self) -> impl Iterator<Item = Self> {
-        self.lines.iter().filter(|line| !line.is_waived).filter_map(|line| {
-            let person_id = line.covered_by_person_id?;
-            Some(Self {
-                lender_person_id: (line.direction == Direction::Out).then_some(person_id),
-                borrower_person_id: (line.direction == Direction::In).then_some(person_id),
-                ..Self::new(EntryType::Loan, line.amount, self.date, &self.note)
+        self.lines
+            .iter()
+            .filter(|line| !line.is_waived)
+            .filter_map(|line| {
+                let person_id = line.covered_by_person_id?;
+                Some(Self {
+                    lender_person_id: (line.direction == Direction::Out).then_some(person_id),
+                    borrower_person_id: (line.direction == Direction::In).then_some(person_id),
+                    ..Self::new(EntryType::Loan, line.amount, self.date, &self.note)
+                })
             })
-        })
     }
 
     /// Returns the lines with one line for each account. Validation has ensured that an
@@ -110,9 +124,9 @@ impl NewEntry {
     pub(super) fn merge_account_lines(&self) -> Vec<NewLine> {
         let mut merged_lines: Vec<NewLine> = Vec::new();
         for line in &self.lines {
-            let earlier_line = merged_lines
-                .iter_mut()
-                .find(|earlier| earlier.account_id.is_some() && earlier.account_id == line.account_id);
+            let earlier_line = merged_lines.iter_mut().find(|earlier| {
+                earlier.account_id.is_some() && earlier.account_id == line.account_id
+            });
             match earlier_line {
                 Some(earlier) => earlier.amount += line.amount,
                 None => merged_lines.push(*line),

@@ -82,7 +82,14 @@ pub async fn begin_posting<'a>(
         let response = load_replay(&mut transaction, member, id, &content_hash).await?;
         return Ok(PostingStart::Replay(response));
     }
-    Ok(PostingStart::New(Posting { transaction, member, id, options, saved_at, entry_ids: Vec::new() }))
+    Ok(PostingStart::New(Posting {
+        transaction,
+        member,
+        id,
+        options,
+        saved_at,
+        entry_ids: Vec::new(),
+    }))
 }
 
 async fn load_replay(
@@ -125,20 +132,36 @@ impl Posting<'_> {
         let space_id = self.member.space_id;
         for entry in entries {
             validate_entry(entry, self.member)?;
-            check_category(&mut self.transaction, space_id, entry.entry_type, entry.category_id).await?;
+            check_category(
+                &mut self.transaction,
+                space_id,
+                entry.entry_type,
+                entry.category_id,
+            )
+            .await?;
             check_people(&mut self.transaction, space_id, entry).await?;
         }
 
         let mut movements = load_movements(&mut self.transaction, space_id, entries).await?;
-        let counts = load_later_counts(&mut self.transaction, &movements, earliest_entry.date, self.saved_at).await?;
-        let offsets = offset_movements(&mut movements, &counts, self.options, &earliest_entry.note)?;
+        let counts = load_later_counts(
+            &mut self.transaction,
+            &movements,
+            earliest_entry.date,
+            self.saved_at,
+        )
+        .await?;
+        let offsets =
+            offset_movements(&mut movements, &counts, self.options, &earliest_entry.note)?;
         // A correction states a fact, so funds never block it.
         if !self.options.allow_overdraft && earliest_entry.entry_type != EntryType::Adjustment {
             movements.iter().try_for_each(Movement::check_funds)?;
         }
 
         let first_index = self.entry_ids.len();
-        let linked_loans: Vec<NewEntry> = entries.iter().flat_map(NewEntry::build_linked_loans).collect();
+        let linked_loans: Vec<NewEntry> = entries
+            .iter()
+            .flat_map(NewEntry::build_linked_loans)
+            .collect();
         for entry in entries.iter().chain(&linked_loans) {
             self.insert_entry(entry, None).await?;
         }
@@ -146,34 +169,60 @@ impl Posting<'_> {
 
         let inserted_ids = &self.entry_ids[first_index..];
         store::add_to_monthly_totals(&mut self.transaction, inserted_ids).await?;
-        let parent_ids: Vec<Uuid> = entries.iter().filter_map(|entry| entry.parent_entry_id).collect();
+        let parent_ids: Vec<Uuid> = entries
+            .iter()
+            .filter_map(|entry| entry.parent_entry_id)
+            .collect();
         store::refresh_paid_amounts(&mut self.transaction, &parent_ids).await?;
         Ok(inserted_ids[..entries.len()].to_vec())
     }
 
     /// Every posting ends here, exactly once: a replay never reaches it.
     pub async fn commit(mut self) -> ApiResult<PostingResponse> {
-        let entries = load_entry_summaries(&mut self.transaction, self.member.space_id, &self.entry_ids).await?;
+        let entries =
+            load_entry_summaries(&mut self.transaction, self.member.space_id, &self.entry_ids)
+                .await?;
         self.transaction.commit().await?;
-        Ok(PostingResponse { id: self.id, is_undone: false, entries })
+        Ok(PostingResponse {
+            id: self.id,
+            is_undone: false,
+            entries,
+        })
     }
 
     pub(super) async fn insert_offsets(&mut self, offsets: &[Offset]) -> ApiResult<()> {
         for offset in offsets {
-            self.insert_entry(&offset.entry, Some(offset.balance_count_id)).await?;
+            self.insert_entry(&offset.entry, Some(offset.balance_count_id))
+                .await?;
         }
         Ok(())
     }
 
     /// The first entry takes the client id.
     pub(super) fn allocate_entry_id(&mut self) -> Uuid {
-        let entry_id = if self.entry_ids.is_empty() { self.id } else { Uuid::now_v7() };
+        let entry_id = if self.entry_ids.is_empty() {
+            self.id
+        } else {
+            Uuid::now_v7()
+        };
         self.entry_ids.push(entry_id);
         entry_id
     }
 
-    async fn insert_entry(&mut self, entry: &NewEntry, balance_count_id: Option<Uuid>) -> ApiResult<()> {
+    async fn insert_entry(
+        &mut self,
+        entry: &NewEntry,
+        balance_count_id: Option<Uuid>,
+    ) -> ApiResult<()> {
         let entry_id = self.allocate_entry_id();
-        store::insert_entry(&mut self.transaction, self.member, self.id, entry_id, entry, balance_count_id).await
+        store::insert_entry(
+            &mut self.transaction,
+            self.member,
+            self.id,
+            entry_id,
+            entry,
+            balance_count_id,
+        )
+        .await
     }
 }

@@ -33,17 +33,22 @@ pub async fn check_category(
     Ok(())
 }
 
-pub async fn check_people(connection: &mut PgConnection, space_id: Uuid, entry: &NewEntry) -> ApiResult<()> {
+pub async fn check_people(
+    connection: &mut PgConnection,
+    space_id: Uuid,
+    entry: &NewEntry,
+) -> ApiResult<()> {
     let parties = [
         ("lenderPersonId".to_owned(), entry.lender_person_id),
         ("borrowerPersonId".to_owned(), entry.borrower_person_id),
         ("personId".to_owned(), entry.person_id),
     ];
-    let covering_people = entry
-        .lines
-        .iter()
-        .enumerate()
-        .map(|(index, line)| (format!("lines[{index}].coveredByPersonId"), line.covered_by_person_id));
+    let covering_people = entry.lines.iter().enumerate().map(|(index, line)| {
+        (
+            format!("lines[{index}].coveredByPersonId"),
+            line.covered_by_person_id,
+        )
+    });
     let (fields, person_ids): (Vec<String>, Vec<Uuid>) = parties
         .into_iter()
         .chain(covering_people)
@@ -53,12 +58,18 @@ pub async fn check_people(connection: &mut PgConnection, space_id: Uuid, entry: 
         return Ok(());
     }
 
-    let known_ids =
-        sqlx::query_scalar!("SELECT id FROM people WHERE space_id = $1 AND id = ANY($2)", space_id, &person_ids)
-            .fetch_all(connection)
-            .await?;
+    let known_ids = sqlx::query_scalar!(
+        "SELECT id FROM people WHERE space_id = $1 AND id = ANY($2)",
+        space_id,
+        &person_ids
+    )
+    .fetch_all(connection)
+    .await?;
     match person_ids.iter().position(|id| !known_ids.contains(id)) {
-        Some(index) => Err(ApiError::invalid_field(&fields[index], "must name a person of this space")),
+        Some(index) => Err(ApiError::invalid_field(
+            &fields[index],
+            "must name a person of this space",
+        )),
         None => Ok(()),
     }
 }

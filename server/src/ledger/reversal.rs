@@ -20,11 +20,19 @@ impl Posting<'_> {
     /// withdraws its count, so the offsets against that count are reversed too.
     pub async fn reverse_entry(&mut self, entry_id: Uuid) -> ApiResult<()> {
         let space_id = self.member.space_id;
-        let original_posting_id = find_reversible_posting(&mut self.transaction, space_id, entry_id).await?;
-        let mut originals = store::load_posted_entries(&mut self.transaction, original_posting_id).await?;
+        let original_posting_id =
+            find_reversible_posting(&mut self.transaction, space_id, entry_id).await?;
+        let mut originals =
+            store::load_posted_entries(&mut self.transaction, original_posting_id).await?;
         originals.retain(|entry| entry.is_active);
         let original_ids: Vec<Uuid> = originals.iter().map(|entry| entry.id).collect();
-        check_removal(&mut self.transaction, space_id, &original_ids, Removal::Reversal).await?;
+        check_removal(
+            &mut self.transaction,
+            space_id,
+            &original_ids,
+            Removal::Reversal,
+        )
+        .await?;
 
         sqlx::query!(
             "WITH withdrawn_count AS (UPDATE balance_counts SET is_reversed = true WHERE posting_id = $2)
@@ -35,9 +43,11 @@ impl Posting<'_> {
         .execute(&mut *self.transaction)
         .await?;
         let first_original = originals.first().ok_or(ApiError::AlreadyReversed)?;
-        let mut movements = load_mirror_movements(&mut self.transaction, space_id, &original_ids).await?;
+        let mut movements =
+            load_mirror_movements(&mut self.transaction, space_id, &original_ids).await?;
         let counts = load_counts_since(&mut self.transaction, &movements, first_original).await?;
-        let offsets = offset_movements(&mut movements, &counts, self.options, &first_original.note)?;
+        let offsets =
+            offset_movements(&mut movements, &counts, self.options, &first_original.note)?;
 
         for original_id in original_ids {
             self.insert_mirror(original_id).await?;
@@ -85,7 +95,11 @@ impl Posting<'_> {
     }
 }
 
-async fn find_reversible_posting(connection: &mut PgConnection, space_id: Uuid, entry_id: Uuid) -> ApiResult<Uuid> {
+async fn find_reversible_posting(
+    connection: &mut PgConnection,
+    space_id: Uuid,
+    entry_id: Uuid,
+) -> ApiResult<Uuid> {
     let entry = sqlx::query!(
         "SELECT posting_id, reversed_at, is_reversal
          FROM entries JOIN postings ON postings.id = entries.posting_id
@@ -121,7 +135,9 @@ async fn load_mirror_movements(
     Ok(accounts
         .into_iter()
         .map(|account| {
-            let account_lines = lines.iter().filter(|line| line.account_id == Some(account.id));
+            let account_lines = lines
+                .iter()
+                .filter(|line| line.account_id == Some(account.id));
             let net = account_lines.map(|line| Centavos(-line.net_centavos)).sum();
             Movement { account, net }
         })
@@ -135,7 +151,10 @@ async fn load_counts_since(
     movements: &[Movement],
     original: &PostedEntry,
 ) -> ApiResult<Vec<LaterCount>> {
-    let account_ids: Vec<Uuid> = movements.iter().map(|movement| movement.account.id).collect();
+    let account_ids: Vec<Uuid> = movements
+        .iter()
+        .map(|movement| movement.account.id)
+        .collect();
     Ok(sqlx::query_as!(
         LaterCount,
         r#"SELECT DISTINCT ON (account_id) id, account_id, date, false AS "is_since_save!"

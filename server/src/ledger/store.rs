@@ -27,7 +27,8 @@ pub async fn insert_entry(
 ) -> ApiResult<()> {
     let lines = entry.merge_account_lines();
     let account_ids: Vec<Option<Uuid>> = lines.iter().map(|line| line.account_id).collect();
-    let person_ids: Vec<Option<Uuid>> = lines.iter().map(|line| line.covered_by_person_id).collect();
+    let person_ids: Vec<Option<Uuid>> =
+        lines.iter().map(|line| line.covered_by_person_id).collect();
     let waivers: Vec<bool> = lines.iter().map(|line| line.is_waived).collect();
     let directions: Vec<Direction> = lines.iter().map(|line| line.direction).collect();
     let amounts: Vec<i64> = lines.iter().map(|line| line.amount.0).collect();
@@ -79,7 +80,10 @@ pub async fn insert_entry(
 
 /// Returns the posting's entries and, if it is a correction, the offsets that other postings
 /// made against its count. Oldest first.
-pub async fn load_posted_entries(connection: &mut PgConnection, posting_id: Uuid) -> ApiResult<Vec<PostedEntry>> {
+pub async fn load_posted_entries(
+    connection: &mut PgConnection,
+    posting_id: Uuid,
+) -> ApiResult<Vec<PostedEntry>> {
     Ok(sqlx::query_as!(
         PostedEntry,
         "SELECT id, note, sequence, parent_entry_id, is_active FROM entries
@@ -91,7 +95,10 @@ pub async fn load_posted_entries(connection: &mut PgConnection, posting_id: Uuid
     .await?)
 }
 
-pub async fn add_to_monthly_totals(connection: &mut PgConnection, entry_ids: &[Uuid]) -> ApiResult<()> {
+pub async fn add_to_monthly_totals(
+    connection: &mut PgConnection,
+    entry_ids: &[Uuid],
+) -> ApiResult<()> {
     change_monthly_totals(connection, entry_ids, 1).await
 }
 
@@ -101,13 +108,20 @@ pub async fn subtract_from_monthly_totals(
     entry_ids: &[Uuid],
 ) -> ApiResult<()> {
     change_monthly_totals(connection, entry_ids, -1).await?;
-    sqlx::query!("DELETE FROM monthly_totals WHERE space_id = $1 AND line_count = 0", space_id)
-        .execute(connection)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM monthly_totals WHERE space_id = $1 AND line_count = 0",
+        space_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 
-async fn change_monthly_totals(connection: &mut PgConnection, entry_ids: &[Uuid], sign: i32) -> ApiResult<()> {
+async fn change_monthly_totals(
+    connection: &mut PgConnection,
+    entry_ids: &[Uuid],
+    sign: i32,
+) -> ApiResult<()> {
     sqlx::query!(
         "INSERT INTO monthly_totals AS totals (
              space_id, month, entry_type, account_id, category_id, is_opening_offset, net_centavos, line_count
@@ -132,7 +146,10 @@ async fn change_monthly_totals(connection: &mut PgConnection, entry_ids: &[Uuid]
 }
 
 /// Recomputes `paid_centavos`, and with it the status, of these bills and receivables.
-pub async fn refresh_paid_amounts(connection: &mut PgConnection, bill_ids: &[Uuid]) -> ApiResult<()> {
+pub async fn refresh_paid_amounts(
+    connection: &mut PgConnection,
+    bill_ids: &[Uuid],
+) -> ApiResult<()> {
     if bill_ids.is_empty() {
         return Ok(());
     }
@@ -156,7 +173,10 @@ pub async fn refresh_after_removal(
     space_id: Uuid,
     entries: &[PostedEntry],
 ) -> ApiResult<()> {
-    let bill_ids: Vec<Uuid> = entries.iter().filter_map(|entry| entry.parent_entry_id).collect();
+    let bill_ids: Vec<Uuid> = entries
+        .iter()
+        .filter_map(|entry| entry.parent_entry_id)
+        .collect();
     refresh_paid_amounts(connection, &bill_ids).await?;
     sqlx::query!(
         "UPDATE accounts SET is_archived = false

@@ -126,8 +126,15 @@ struct LineRow {
 }
 
 /// Fails with 404 when the space has no such entry.
-pub async fn load_entry_summary(connection: &mut PgConnection, space_id: Uuid, entry_id: Uuid) -> ApiResult<EntrySummary> {
-    load_entry_summaries(connection, space_id, &[entry_id]).await?.pop().ok_or(ApiError::NotFound)
+pub async fn load_entry_summary(
+    connection: &mut PgConnection,
+    space_id: Uuid,
+    entry_id: Uuid,
+) -> ApiResult<EntrySummary> {
+    load_entry_summaries(connection, space_id, &[entry_id])
+        .await?
+        .pop()
+        .ok_or(ApiError::NotFound)
 }
 
 /// Returns the entries in the order of `entry_ids`, without those that the space does not have.
@@ -169,20 +176,31 @@ pub async fn load_entry_summaries(
     person_ids.sort_unstable();
     person_ids.dedup();
     let people = load_person_summaries_by_id(connection, space_id, &person_ids).await?;
-    rows.into_iter().map(|row| row.into_summary(&people)).collect()
+    rows.into_iter()
+        .map(|row| row.into_summary(&people))
+        .collect()
 }
 
 impl EntryRow {
     fn list_person_ids(&self) -> impl Iterator<Item = Uuid> {
-        [Some(self.created_by), self.lender_person_id, self.borrower_person_id, self.person_id]
-            .into_iter()
-            .chain(self.lines.iter().map(|line| line.covered_by_person_id))
-            .flatten()
+        [
+            Some(self.created_by),
+            self.lender_person_id,
+            self.borrower_person_id,
+            self.person_id,
+        ]
+        .into_iter()
+        .chain(self.lines.iter().map(|line| line.covered_by_person_id))
+        .flatten()
     }
 
     fn into_summary(self, people: &HashMap<Uuid, PersonSummary>) -> ApiResult<EntrySummary> {
         let find_person = |person_id: Option<Uuid>| people.get(&person_id?).cloned();
-        let net = self.lines.iter().map(|line| line.direction.apply_sign(line.amount_centavos)).sum();
+        let net = self
+            .lines
+            .iter()
+            .map(|line| line.direction.apply_sign(line.amount_centavos))
+            .sum();
         let lines = self.lines.0.into_iter().map(|line| EntryLine {
             account: line.account,
             covered_by: find_person(line.covered_by_person_id),
@@ -203,7 +221,8 @@ impl EntryRow {
             counterparty: self.counterparty,
             category: self.category.map(|category| category.0),
             lines: lines.collect(),
-            author: find_person(Some(self.created_by)).context("`created_by` names no person of the space")?,
+            author: find_person(Some(self.created_by))
+                .context("`created_by` names no person of the space")?,
             lender: find_person(self.lender_person_id),
             borrower: find_person(self.borrower_person_id),
             person: find_person(self.person_id),

@@ -28,13 +28,19 @@ pub async fn undo_posting(pool: &PgPool, member: &Membership, id: Uuid) -> ApiRe
         Some(posting) if posting.undone_at.is_some() => {}
         Some(posting) if posting.created_by != member.person_id => return Err(ApiError::Forbidden),
         Some(posting) if posting.is_reversal => return Err(ApiError::EntryNotReversible),
-        Some(posting) if member.now - posting.created_at > UNDO_WINDOW => return Err(ApiError::UndoExpired),
+        Some(posting) if member.now - posting.created_at > UNDO_WINDOW => {
+            return Err(ApiError::UndoExpired);
+        }
         Some(posting) => delete_posting(&mut transaction, member, posting.id).await?,
     }
     Ok(transaction.commit().await?)
 }
 
-async fn insert_tombstone(connection: &mut PgConnection, member: &Membership, id: Uuid) -> ApiResult<()> {
+async fn insert_tombstone(
+    connection: &mut PgConnection,
+    member: &Membership,
+    id: Uuid,
+) -> ApiResult<()> {
     sqlx::query!(
         "INSERT INTO postings (id, space_id, created_by, saved_at, created_at, undone_at)
          VALUES ($1, $2, $3, $4, $4, $4) ON CONFLICT DO NOTHING",
@@ -48,10 +54,16 @@ async fn insert_tombstone(connection: &mut PgConnection, member: &Membership, id
     Ok(())
 }
 
-async fn delete_posting(connection: &mut PgConnection, member: &Membership, posting_id: Uuid) -> ApiResult<()> {
+async fn delete_posting(
+    connection: &mut PgConnection,
+    member: &Membership,
+    posting_id: Uuid,
+) -> ApiResult<()> {
     let entries = store::load_posted_entries(connection, posting_id).await?;
     let entry_ids: Vec<Uuid> = entries.iter().map(|entry| entry.id).collect();
-    if entries.iter().any(|entry| !entry.is_active) || has_later_count(connection, posting_id, &entry_ids).await? {
+    if entries.iter().any(|entry| !entry.is_active)
+        || has_later_count(connection, posting_id, &entry_ids).await?
+    {
         return Err(ApiError::EntryHasDependents);
     }
     check_removal(connection, member.space_id, &entry_ids, Removal::Undo).await?;
@@ -71,7 +83,11 @@ async fn delete_posting(connection: &mut PgConnection, member: &Membership, post
 }
 
 /// A later correction computed its difference from a balance that includes these entries.
-async fn has_later_count(connection: &mut PgConnection, posting_id: Uuid, entry_ids: &[Uuid]) -> ApiResult<bool> {
+async fn has_later_count(
+    connection: &mut PgConnection,
+    posting_id: Uuid,
+    entry_ids: &[Uuid],
+) -> ApiResult<bool> {
     Ok(sqlx::query_scalar!(
         r#"SELECT EXISTS (
                SELECT FROM entry_lines AS lines

@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::{GroupPurpose, Space, SpaceKind};
 use crate::{
+    categories::insert_initial_categories,
     error::{ApiError, ApiResult},
     membership::Role,
 };
@@ -20,7 +21,7 @@ pub struct NewSpace<'a> {
     pub time_zone: Tz,
 }
 
-/// Creates a space with its owner as the manager.
+/// Creates a space with its initial categories and its owner as the manager.
 pub async fn insert_space(
     connection: &mut PgConnection,
     space: &NewSpace<'_>,
@@ -44,7 +45,7 @@ pub async fn insert_space(
     .execute(&mut *connection)
     .await?;
     activate_membership(connection, space.id, space.owner_id, Role::Manage, now).await?;
-    Ok(())
+    insert_initial_categories(connection, space.id, space.owner_id, space.purpose).await
 }
 
 /// Makes the user an active member and returns their person id. A former member gets their
