@@ -18,6 +18,25 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.signInRequest,
       }),
     }),
+    undoEntry: build.mutation<UndoEntryApiResponse, UndoEntryApiArg>({
+      query: (queryArg) => ({
+        url: `/entries/${encodeURIComponent(String(queryArg.entryId))}`,
+        method: "DELETE",
+        params: {
+          spaceId: queryArg.spaceId,
+        },
+      }),
+    }),
+    reverseEntry: build.mutation<ReverseEntryApiResponse, ReverseEntryApiArg>({
+      query: (queryArg) => ({
+        url: `/entries/${encodeURIComponent(String(queryArg.entryId))}/reverse`,
+        method: "POST",
+        body: queryArg.reverseEntryRequest,
+        params: {
+          spaceId: queryArg.spaceId,
+        },
+      }),
+    }),
     checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -147,11 +166,133 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/accounts`,
+        params: {
+          pendingIds: queryArg.pendingIds,
+        },
+      }),
+    }),
+    createAccount: build.mutation<
+      CreateAccountApiResponse,
+      CreateAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/accounts`,
+        method: "POST",
+        body: queryArg.createAccountRequest,
+      }),
+    }),
+    updateAccount: build.mutation<
+      UpdateAccountApiResponse,
+      UpdateAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/accounts/${encodeURIComponent(String(queryArg.accountId))}`,
+        method: "PUT",
+        body: queryArg.updateAccountRequest,
+      }),
+    }),
+    correctBalance: build.mutation<
+      CorrectBalanceApiResponse,
+      CorrectBalanceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/accounts/${encodeURIComponent(String(queryArg.accountId))}/corrections`,
+        method: "POST",
+        body: queryArg.correctBalanceRequest,
+      }),
+    }),
+    getAccountHistory: build.query<
+      GetAccountHistoryApiResponse,
+      GetAccountHistoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/accounts/${encodeURIComponent(String(queryArg.accountId))}/history`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listActivity: build.query<ListActivityApiResponse, ListActivityApiArg>({
       query: (queryArg) => ({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/activity`,
         params: {
           cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listCategories: build.query<
+      ListCategoriesApiResponse,
+      ListCategoriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/categories`,
+      }),
+    }),
+    createCategory: build.mutation<
+      CreateCategoryApiResponse,
+      CreateCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/categories`,
+        method: "POST",
+        body: queryArg.createCategoryRequest,
+      }),
+    }),
+    updateCategory: build.mutation<
+      UpdateCategoryApiResponse,
+      UpdateCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
+        method: "PUT",
+        body: queryArg.updateCategoryRequest,
+      }),
+    }),
+    listEntries: build.query<ListEntriesApiResponse, ListEntriesApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries`,
+        params: {
+          search: queryArg.search,
+          types: queryArg.types,
+          accountId: queryArg.accountId,
+          categoryId: queryArg.categoryId,
+          isUncategorized: queryArg.isUncategorized,
+          authorId: queryArg.authorId,
+          from: queryArg["from"],
+          to: queryArg.to,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createEntry: build.mutation<CreateEntryApiResponse, CreateEntryApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries`,
+        method: "POST",
+        body: queryArg.createEntryRequest,
+      }),
+    }),
+    getEntry: build.query<GetEntryApiResponse, GetEntryApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries/${encodeURIComponent(String(queryArg.entryId))}`,
+      }),
+    }),
+    updateEntry: build.mutation<UpdateEntryApiResponse, UpdateEntryApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries/${encodeURIComponent(String(queryArg.entryId))}`,
+        method: "PUT",
+        body: queryArg.entryChanges,
+      }),
+    }),
+    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/home`,
+        params: {
+          pendingIds: queryArg.pendingIds,
         },
       }),
     }),
@@ -248,6 +389,24 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.linkPersonRequest,
       }),
     }),
+    setQuickActions: build.mutation<
+      SetQuickActionsApiResponse,
+      SetQuickActionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/quick-actions`,
+        method: "PUT",
+        body: queryArg.quickActions,
+      }),
+    }),
+    listSuggestions: build.query<
+      ListSuggestionsApiResponse,
+      ListSuggestionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/suggestions`,
+      }),
+    }),
     listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
       query: () => ({ url: `/time-zones` }),
     }),
@@ -264,6 +423,20 @@ export type SignOutApiArg = void;
 export type VerifyCodeApiResponse = /** status 200 undefined */ SignInResponse;
 export type VerifyCodeApiArg = {
   signInRequest: SignInRequest;
+};
+export type UndoEntryApiResponse = unknown;
+export type UndoEntryApiArg = {
+  /** The entry's space. Without it, an id that the server does not know is 404. */
+  spaceId?: string;
+  entryId: string;
+};
+export type ReverseEntryApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type ReverseEntryApiArg = {
+  /** The entry's space. Without it, an id that the server does not know is 404. */
+  spaceId?: string;
+  entryId: string;
+  reverseEntryRequest: ReverseEntryRequest;
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
@@ -342,11 +515,106 @@ export type DeleteGroupApiResponse = unknown;
 export type DeleteGroupApiArg = {
   spaceId: string;
 };
+export type ListAccountsApiResponse = /** status 200 undefined */ AccountList;
+export type ListAccountsApiArg = {
+  spaceId: string;
+  /** Up to 100 comma-separated client ids of postings and accounts that the app has queued. */
+  pendingIds?: string;
+};
+export type CreateAccountApiResponse = /** status 200 undefined */ Account;
+export type CreateAccountApiArg = {
+  spaceId: string;
+  createAccountRequest: CreateAccountRequest;
+};
+export type UpdateAccountApiResponse = /** status 200 undefined */ Account;
+export type UpdateAccountApiArg = {
+  spaceId: string;
+  accountId: string;
+  updateAccountRequest: UpdateAccountRequest;
+};
+export type CorrectBalanceApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CorrectBalanceApiArg = {
+  spaceId: string;
+  accountId: string;
+  correctBalanceRequest: CorrectBalanceRequest;
+};
+export type GetAccountHistoryApiResponse =
+  /** status 200 undefined */ AccountHistory;
+export type GetAccountHistoryApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 200, 50 by default. */
+  limit?: number;
+  spaceId: string;
+  accountId: string;
+};
 export type ListActivityApiResponse = /** status 200 undefined */ ActivityPage;
 export type ListActivityApiArg = {
   spaceId: string;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
+};
+export type ListCategoriesApiResponse = /** status 200 undefined */ Category[];
+export type ListCategoriesApiArg = {
+  spaceId: string;
+};
+export type CreateCategoryApiResponse = /** status 200 undefined */ Category;
+export type CreateCategoryApiArg = {
+  spaceId: string;
+  createCategoryRequest: CreateCategoryRequest;
+};
+export type UpdateCategoryApiResponse = /** status 200 undefined */ Category;
+export type UpdateCategoryApiArg = {
+  spaceId: string;
+  categoryId: string;
+  updateCategoryRequest: UpdateCategoryRequest;
+};
+export type ListEntriesApiResponse = /** status 200 undefined */ EntryPage;
+export type ListEntriesApiArg = {
+  spaceId: string;
+  /** Text in the note, the counterparty or a party's name, ignoring case and accents; or an amount. */
+  search?: string;
+  /** Comma-separated entry types. */
+  types?: string;
+  /** The totals then count only this account's part of a split entry. */
+  accountId?: string;
+  categoryId?: string;
+  /** Only entries with no category. */
+  isUncategorized?: boolean;
+  /** A person id. */
+  authorId?: string;
+  /** The first date, inclusive. */
+  from?: string;
+  /** The last date, inclusive. */
+  to?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 200, 50 by default. */
+  limit?: number;
+};
+export type CreateEntryApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CreateEntryApiArg = {
+  spaceId: string;
+  createEntryRequest: CreateEntryRequest;
+};
+export type GetEntryApiResponse = /** status 200 undefined */ EntryDetail;
+export type GetEntryApiArg = {
+  spaceId: string;
+  entryId: string;
+};
+export type UpdateEntryApiResponse = /** status 200 undefined */ EntryDetail;
+export type UpdateEntryApiArg = {
+  spaceId: string;
+  entryId: string;
+  entryChanges: EntryChanges;
+};
+export type GetHomeApiResponse = /** status 200 undefined */ Home;
+export type GetHomeApiArg = {
+  spaceId: string;
+  /** Up to 100 comma-separated client ids of postings and accounts that the app has queued. */
+  pendingIds?: string;
 };
 export type ListInvitesApiResponse = /** status 200 undefined */ Invite[];
 export type ListInvitesApiArg = {
@@ -414,11 +682,28 @@ export type LinkPersonApiArg = {
   personId: string;
   linkPersonRequest: LinkPersonRequest;
 };
+export type SetQuickActionsApiResponse =
+  /** status 200 undefined */ QuickActions;
+export type SetQuickActionsApiArg = {
+  spaceId: string;
+  quickActions: QuickActions;
+};
+export type ListSuggestionsApiResponse =
+  /** status 200 undefined */ Suggestions;
+export type ListSuggestionsApiArg = {
+  spaceId: string;
+};
 export type ListTimeZonesApiResponse =
   /** status 200 undefined */ TimeZoneOption[];
 export type ListTimeZonesApiArg = void;
 export type CodeResponse = {
   resendAfterSeconds: number;
+};
+export type Centavos = number;
+export type UnansweredBalanceCount = {
+  accountId: string;
+  accountName: string;
+  countDate: string;
 };
 export type ApiError =
   | {
@@ -493,6 +778,58 @@ export type ApiError =
       code: "group_required";
     }
   | {
+      code: "name_taken";
+    }
+  | {
+      accountId: string;
+      accountName: string;
+      code: "account_archived";
+    }
+  | {
+      balanceCentavos: Centavos;
+      code: "account_not_empty";
+    }
+  | {
+      accountId: string;
+      accountName: string;
+      balanceCentavos: Centavos;
+      code: "insufficient_funds";
+      /** What the posting takes from the account. */
+      requiredCentavos: Centavos;
+    }
+  | {
+      code: "split_mismatch";
+      /** Negative when the lines exceed the amount. */
+      unassignedCentavos: Centavos;
+    }
+  | {
+      code: "date_in_future";
+      latestDate: string;
+    }
+  | {
+      accounts: UnansweredBalanceCount[];
+      code: "balance_count_answer_required";
+    }
+  | {
+      code: "undo_expired";
+    }
+  | {
+      code: "entry_has_dependents";
+    }
+  | {
+      code: "bill_has_payments";
+      paymentEntryId: string;
+    }
+  | {
+      code: "already_reversed";
+    }
+  | {
+      code: "entry_not_reversible";
+    }
+  | {
+      code: "entry_not_editable";
+    }
+  | {
       code: "last_manager";
     }
   | {
@@ -559,6 +896,102 @@ export type SignInRequest = {
   /** The IANA time zone of a new user. An absent or unknown one means Asia/Manila. */
   timeZone?: string;
 };
+export type PersonSummary = {
+  id: string;
+  name: string;
+  /** Relative to the API's address. The request for it needs the bearer token. */
+  photoUrl: string | null;
+};
+export type CategorySummary = {
+  icon: string;
+  id: string;
+  name: string;
+};
+export type Direction = "in" | "out";
+export type AccountKind = "cash" | "bank" | "ewallet" | "credit";
+export type AccountSummary = {
+  id: string;
+  kind: AccountKind;
+  name: string;
+};
+export type EntryLine = {
+  account: AccountSummary | null;
+  amountCentavos: Centavos;
+  coveredBy: PersonSummary | null;
+  direction: Direction;
+  /** True for a covered line that need not be paid back. */
+  isWaived: boolean;
+};
+export type EntryStatus =
+  "posted" | "open" | "partially_paid" | "paid" | "cancelled" | "reversed";
+export type EntryType =
+  | "sale"
+  | "income"
+  | "expense"
+  | "payroll"
+  | "transfer"
+  | "bill"
+  | "receivable"
+  | "loan"
+  | "repayment"
+  | "profit_share"
+  | "adjustment";
+export type EntrySummary = {
+  /** Always positive. */
+  amountCentavos: Centavos;
+  author: PersonSummary;
+  borrower: PersonSummary | null;
+  category: CategorySummary | null;
+  counterparty: string | null;
+  createdAt: string;
+  date: string;
+  direction: Direction | null;
+  dueDate: string | null;
+  id: string;
+  /** True for an adjustment that cancels money which a balance count already included. */
+  isBalanceCountOffset: boolean;
+  lender: PersonSummary | null;
+  lines: EntryLine[];
+  note: string;
+  /** Of a bill or receivable: the sum of its payments. */
+  paidCentavos: Centavos;
+  /** The bill or receivable that this entry pays. */
+  parentEntryId: string | null;
+  person: PersonSummary | null;
+  /** Shared by the entries that were saved together. */
+  postingId: string;
+  /** Set on a mirror: the entry that it reverses. */
+  reversedEntryId: string | null;
+  status: EntryStatus;
+  type: EntryType;
+  version: number;
+};
+export type PostingResponse = {
+  /** The first has the client id; linked loans and balance count offsets come last. */
+  entries: EntrySummary[];
+  /** The client id. `DELETE /entries/{id}` undoes the posting. */
+  id: string;
+  /** True when the posting was undone before this request, which then wrote nothing. */
+  isUndone: boolean;
+};
+export type BalanceCountAnswer = {
+  accountId: string;
+  /** Whether the counted balance already included this money. */
+  included: boolean;
+};
+export type PostingOptions = {
+  /** Accepts the posting even if it takes an account below zero. */
+  allowOverdraft?: boolean;
+  /** Required for each account with a balance count that the entry predates. */
+  balanceCountAnswers?: BalanceCountAnswer[];
+  /** The time elapsed since the user tapped Save. A correction made during that time already
+    includes the posting's money. */
+  queuedForMs?: number;
+};
+export type ReverseEntryRequest = PostingOptions & {
+  /** The client id, which becomes the first mirror's id. */
+  id: string;
+};
 export type InvitePreview = {
   groupName: string;
   inviterName: string;
@@ -582,12 +1015,6 @@ export type ProfileUpdate = {
   language?: Language | null;
   nickname?: Nickname | null;
   timeZone?: TimeZoneName | null;
-};
-export type PersonSummary = {
-  id: string;
-  name: string;
-  /** Relative to the API's address. The request for it needs the bearer token. */
-  photoUrl: string | null;
 };
 export type GroupOutcome = "leave" | "needs_successor" | "delete";
 export type GroupDeletionPlan = {
@@ -654,6 +1081,64 @@ export type UpdateSpaceRequest = {
   /** The version that the edit is based on. */
   version: number;
 };
+export type Account = {
+  /** Signed: negative when a card is owed or another account is overdrawn. */
+  balanceCentavos: Centavos;
+  id: string;
+  isArchived: boolean;
+  kind: AccountKind;
+  /** The date of the latest balance count. An earlier entry needs a balance count answer. */
+  lastCountDate: string;
+  name: string;
+  /** Signed, like the balance. */
+  openingBalanceCentavos: Centavos;
+  openingDate: string;
+  version: number;
+};
+export type AccountList = {
+  /** Oldest first, archived ones included. */
+  accounts: Account[];
+  /** The `pendingIds` that these balances already include. */
+  includedPendingIds: string[];
+};
+export type CreateAccountRequest = {
+  /** The client id. A retry with the same content returns the same account. */
+  id: string;
+  kind: AccountKind;
+  name: Name;
+  /** The actual balance. For a card: the amount owed, negative when it is in credit. */
+  openingBalanceCentavos: Centavos;
+  /** The date of that balance; today by default. */
+  openingDate?: string | null;
+};
+export type UpdateAccountRequest = {
+  /** Archiving needs a zero balance. */
+  isArchived: boolean;
+  name: Name;
+  /** The version that the edit is based on. */
+  version: number;
+};
+export type Note = string;
+export type CorrectBalanceRequest = PostingOptions & {
+  /** The counted balance. For a card: the amount owed, negative when it is in credit. */
+  actualBalanceCentavos: Centavos;
+  /** The client id. */
+  id: string;
+  reason: Note;
+};
+export type AccountHistoryItem = {
+  /** The balance after the entry. */
+  balanceCentavos: Centavos;
+  entry: EntrySummary;
+  /** What the entry added to this account; negative for money out. */
+  netCentavos: Centavos;
+};
+export type AccountHistory = {
+  account: Account;
+  /** Newest first. The oldest follows the opening balance. */
+  items: AccountHistoryItem[];
+  nextCursor: string | null;
+};
 export type ActivityEntry = {
   amountCentavos: number;
   id: string;
@@ -682,6 +1167,130 @@ export type ActivityEvent = {
 export type ActivityPage = {
   events: ActivityEvent[];
   nextCursor: string | null;
+};
+export type CategoryKind = "sale" | "income" | "expense";
+export type Category = {
+  /** A Material Design Icons name. */
+  icon: string;
+  id: string;
+  isArchived: boolean;
+  kind: CategoryKind;
+  name: string;
+  version: number;
+};
+export type CategoryIcon = string;
+export type CreateCategoryRequest = {
+  icon: CategoryIcon;
+  /** The client id. A retry with the same content returns the same category. */
+  id: string;
+  kind: CategoryKind;
+  name: Name;
+};
+export type UpdateCategoryRequest = {
+  icon: CategoryIcon;
+  isArchived: boolean;
+  name: Name;
+  /** The version that the edit is based on. */
+  version: number;
+};
+export type EntryTotals = {
+  /** Expenses and payroll. */
+  expensesCentavos: Centavos;
+  incomeCentavos: Centavos;
+  salesCentavos: Centavos;
+};
+export type DailyTotals = EntryTotals & {
+  date: string;
+};
+export type EntryPage = {
+  /** One for each date on this page, covering that day's matches on every page. */
+  dailyTotals: DailyTotals[];
+  /** Newest first. */
+  entries: EntrySummary[];
+  nextCursor: string | null;
+  totals: EntryTotals | null;
+};
+export type Amount = number;
+export type LineRequest = {
+  accountId?: string | null;
+  amountCentavos: Amount;
+  /** The person who paid this part of an expense, or holds this part of a sale or income.
+    The line moves no account and creates a linked loan. */
+  coveredByPersonId?: string | null;
+  direction: Direction;
+  /** Omits the linked loan of a covered line ("No need to pay back"). */
+  isWaived?: boolean;
+};
+export type DirectEntryType =
+  "sale" | "expense" | "income" | "transfer" | "bill" | "receivable";
+export type CreateEntryRequest = PostingOptions & {
+  amountCentavos: Amount;
+  categoryId?: string | null;
+  counterparty?: Name | null;
+  /** At most one day after the space's today. */
+  date: string;
+  /** Of a bill or receivable. */
+  dueDate?: string | null;
+  /** The client id, which becomes the entry's id. */
+  id: string;
+  /** Up to 20. `in` for a sale or income, `out` for an expense, none for a bill or receivable.
+    A transfer has both directions between accounts, and one with someone outside. The lines
+    of each direction sum to the amount. */
+  lines: LineRequest[];
+  note: Note;
+  type: DirectEntryType;
+};
+export type EntryEvent = {
+  at: string;
+  by: PersonSummary;
+};
+export type EntryPermissions = {
+  /** The note, the counterparty and the category. */
+  canEdit: boolean;
+  canEditDueDate: boolean;
+  canReverse: boolean;
+};
+export type EntryDetail = {
+  cancelled: EntryEvent | null;
+  edited: EntryEvent | null;
+  entry: EntrySummary;
+  /** Oldest first, at most 200: the entries saved with it, its mirror or original, and its
+    payments or the bill that it pays. */
+  linkedEntries: EntrySummary[];
+  permissions: EntryPermissions;
+  reversed: EntryEvent | null;
+};
+export type EntryChanges = {
+  categoryId?: string | null;
+  counterparty?: Name | null;
+  dueDate?: string | null;
+  note: Note;
+  /** The version that the edit is based on. */
+  version: number;
+};
+export type QuickAction =
+  "sale" | "expense" | "transfer" | "bill" | "receivable" | "loan" | "pay_day";
+export type Home = {
+  /** Oldest first, archived ones included. */
+  accounts: Account[];
+  bankAndEwalletCentavos: Centavos;
+  /** The sum of the accounts of kind `cash`. */
+  cashOnHandCentavos: Centavos;
+  /** The `pendingIds` that these figures already include. */
+  includedPendingIds: string[];
+  /** This month's other income. */
+  incomeCentavos: Centavos;
+  /** The latest 20, newest first. */
+  latestEntries: EntrySummary[];
+  /** The month of `today`, as `YYYY-MM`. */
+  month: string;
+  quickActions: QuickAction[];
+  /** This month's sales. */
+  salesCentavos: Centavos;
+  /** This month's expenses and payroll. */
+  spendingCentavos: Centavos;
+  /** In the space's time zone. */
+  today: string;
 };
 export type InviteKind = "email" | "one_person" | "ask_to_join";
 export type Invite = {
@@ -742,6 +1351,24 @@ export type LinkPersonRequest = {
   /** The active member who receives the history. */
   memberPersonId: string;
 };
+export type QuickActions = {
+  /** Up to 6 distinct actions, in display order. */
+  actions: QuickAction[];
+};
+export type NameSuggestion = {
+  name: string;
+  type: EntryType;
+};
+export type NoteSuggestion = {
+  /** The category of the note's latest use, unless it is archived. */
+  categoryId: string | null;
+  note: string;
+  type: EntryType;
+};
+export type Suggestions = {
+  names: NameSuggestion[];
+  notes: NoteSuggestion[];
+};
 export type TimeZoneOption = {
   name: string;
   /** The current offset from UTC. */
@@ -751,6 +1378,8 @@ export const {
   useRequestCodeMutation,
   useSignOutMutation,
   useVerifyCodeMutation,
+  useUndoEntryMutation,
+  useReverseEntryMutation,
   useCheckHealthQuery,
   useLazyCheckHealthQuery,
   usePreviewInviteQuery,
@@ -782,8 +1411,27 @@ export const {
   useCreateSpaceMutation,
   useUpdateSpaceMutation,
   useDeleteGroupMutation,
+  useListAccountsQuery,
+  useLazyListAccountsQuery,
+  useCreateAccountMutation,
+  useUpdateAccountMutation,
+  useCorrectBalanceMutation,
+  useGetAccountHistoryQuery,
+  useLazyGetAccountHistoryQuery,
   useListActivityQuery,
   useLazyListActivityQuery,
+  useListCategoriesQuery,
+  useLazyListCategoriesQuery,
+  useCreateCategoryMutation,
+  useUpdateCategoryMutation,
+  useListEntriesQuery,
+  useLazyListEntriesQuery,
+  useCreateEntryMutation,
+  useGetEntryQuery,
+  useLazyGetEntryQuery,
+  useUpdateEntryMutation,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
   useListInvitesQuery,
   useLazyListInvitesQuery,
   useCreateInviteMutation,
@@ -800,6 +1448,9 @@ export const {
   useCreatePersonMutation,
   useRenamePersonMutation,
   useLinkPersonMutation,
+  useSetQuickActionsMutation,
+  useListSuggestionsQuery,
+  useLazyListSuggestionsQuery,
   useListTimeZonesQuery,
   useLazyListTimeZonesQuery,
 } = injectedRtkApi;
