@@ -11,11 +11,11 @@ import {
   type RemotePhotoProps,
 } from './components/contexts';
 import {useIsOnline} from './hooks/useIsOnline';
+import {useLanguage} from './hooks/useLanguage';
 import {usePhotoUri} from './hooks/usePhotoUri';
 import {usePreferences} from './hooks/usePreferences';
 import {ColorSchemeContext} from './hooks/useTheme';
-import {i18n, selectLanguage} from './i18n/i18n';
-import {useServices} from './services/ServicesContext';
+import {i18n} from './i18n/i18n';
 
 function RemotePhoto({photoUrl, style}: RemotePhotoProps): ReactElement | null {
   const uri = usePhotoUri(photoUrl);
@@ -26,13 +26,12 @@ function RemotePhoto({photoUrl, style}: RemotePhotoProps): ReactElement | null {
 export function PresentationProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const {device} = useServices();
   const preferences = usePreferences();
   const isOnline = useIsOnline();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme =
     preferences.theme === 'system' ? systemScheme : preferences.theme;
-  const language = preferences.language ?? selectLanguage(device.getLocale());
+  const language = useLanguage();
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);

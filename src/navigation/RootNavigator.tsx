@@ -10,12 +10,15 @@ import {useSession} from '../hooks/useSession';
 import {useTheme} from '../hooks/useTheme';
 import {SessionLoadingScreen} from '../screens/SessionLoadingScreen/SessionLoadingScreen';
 import {linking} from './linking';
+import {profileScreens} from './profileScreens';
 import {navigationRef, RootStack} from './rootStack';
+import {profileSetupScreen, signInScreens} from './signInScreens';
 import {TabNavigator} from './TabNavigator';
 
 const signedInScreens = (
   <>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
+    {profileScreens}
   </>
 );
 
@@ -23,8 +26,8 @@ const screensBySessionStatus = {
   loading: (
     <RootStack.Screen name="SessionLoading" component={SessionLoadingScreen} />
   ),
-  signedOut: null,
-  needsProfile: null,
+  signedOut: signInScreens,
+  needsProfile: profileSetupScreen,
   signedIn: signedInScreens,
 };
 

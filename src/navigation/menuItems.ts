@@ -19,4 +19,6 @@ export interface MenuItem {
 }
 
 /** The menu from top to bottom, in the order of the keys in navigation.json. */
-export const menuItems: MenuItem[] = [];
+export const menuItems: MenuItem[] = [
+  {labelKey: 'profile', icon: 'account-circle-outline', route: 'Profile'},
+];

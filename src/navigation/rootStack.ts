@@ -8,6 +8,9 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {ProfileParamList} from './profileScreens';
+import type {SignInParamList} from './signInScreens';
+
 export type TabParamList = {
   Home: undefined;
   Bills: undefined;
@@ -21,7 +24,9 @@ type MainParamList = {
 };
 
 /** The routes of every feature, each declared in its <feature>Screens file. */
-export type RootStackParamList = MainParamList;
+export type RootStackParamList = MainParamList &
+  ProfileParamList &
+  SignInParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
