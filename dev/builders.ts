@@ -1,5 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import type {GroupPurpose, Role, Space} from '../src/api/generated';
+import type {
+  CreateAccountRequest,
+  CreateEntryRequest,
+  GroupPurpose,
+  Role,
+  Space,
+} from '../src/api/generated';
+import {getDate} from './dates';
 import type {SignedInUser} from './signUp';
 
 export function createGroup(
@@ -26,4 +33,58 @@ export async function addMember(
   await user.api.acceptInvite({token: link!.split('/').at(-1)!});
   const spaces = await user.api.listSpaces();
   return spaces.find(candidate => candidate.id === space.id)!;
+}
+
+/** Adds an account, by default Cash holding ₱1,000.00, and returns its id. */
+export async function createAccount(
+  manager: SignedInUser,
+  space: Space,
+  fields: Partial<CreateAccountRequest> = {},
+): Promise<string> {
+  const id = randomUUID();
+  await manager.api.createAccount({
+    spaceId: space.id,
+    createAccountRequest: {
+      name: 'Cash',
+      kind: 'cash',
+      openingBalanceCentavos: 100_000,
+      ...fields,
+      id,
+    },
+  });
+  return id;
+}
+
+export type EntryFields = Pick<
+  CreateEntryRequest,
+  'type' | 'amountCentavos' | 'note'
+> &
+  Partial<CreateEntryRequest> & {
+    /** Shorthand for one line: in for a sale or income, out otherwise. */
+    accountId?: string;
+    /** Shorthand for the incoming line of a transfer. */
+    toAccountId?: string;
+  };
+
+/** Posts an entry, by default dated today, and returns its id. */
+export async function createEntry(
+  author: SignedInUser,
+  space: Space,
+  {accountId, toAccountId, ...fields}: EntryFields,
+): Promise<string> {
+  const {type, amountCentavos} = fields;
+  const lines: NonNullable<CreateEntryRequest['lines']> = [];
+  if (accountId) {
+    const direction = type === 'sale' || type === 'income' ? 'in' : 'out';
+    lines.push({accountId, direction, amountCentavos});
+  }
+  if (toAccountId) {
+    lines.push({accountId: toAccountId, direction: 'in', amountCentavos});
+  }
+  const request = {id: randomUUID(), date: getDate(), lines, ...fields};
+  await author.api.createEntry({
+    spaceId: space.id,
+    createEntryRequest: request,
+  });
+  return request.id;
 }

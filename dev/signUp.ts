@@ -1,9 +1,8 @@
 import type {Space} from '../src/api/generated';
 import {createApiClient, type ApiClient} from './apiClient';
+import {TIME_ZONE} from './dates';
 import {Inbox} from './Inbox';
 import type {Stack} from './stack';
-
-export const TIME_ZONE = 'Asia/Manila';
 
 export interface SignedInUser {
   id: string;

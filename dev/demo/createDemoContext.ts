@@ -1,9 +1,46 @@
-import type {Role, Space} from '../../src/api/generated';
-import {addMember, createGroup} from '../builders';
+import type {AccountKind, Role, Space} from '../../src/api/generated';
+import {addMember, createAccount, createGroup} from '../builders';
+import {getMonthDate} from '../dates';
 import {signUp, type SignedInUser} from '../signUp';
 import type {Stack} from '../stack';
 import {TEST_LOGINS} from '../testLogins';
-import type {DemoContext} from './DemoContext';
+import type {DemoAccountName, DemoContext, DemoSpace} from './DemoContext';
+
+const PAST_MONTH_COUNT = 3;
+
+async function setUpSpace(
+  manager: SignedInUser,
+  space: Space,
+  openingPesos: Record<DemoAccountName, number>,
+): Promise<Omit<DemoSpace, 'personIds'>> {
+  const startDate = getMonthDate(-PAST_MONTH_COUNT, 1);
+
+  function openAccount(
+    name: string,
+    kind: AccountKind,
+    pesos: number,
+  ): Promise<string> {
+    return createAccount(manager, space, {
+      name,
+      kind,
+      openingBalanceCentavos: pesos * 100,
+      openingDate: startDate,
+    });
+  }
+
+  const categories = await manager.api.listCategories({spaceId: space.id});
+  return {
+    ...space,
+    startDate,
+    accountIds: {
+      cash: await openAccount('Cash', 'cash', openingPesos.cash),
+      gcash: await openAccount('GCash', 'ewallet', openingPesos.gcash),
+      bank: await openAccount('BPI', 'bank', openingPesos.bank),
+      card: await openAccount('BPI Card', 'credit', openingPesos.card),
+    },
+    categoryIds: Object.fromEntries(categories.map(({name, id}) => [name, id])),
+  };
+}
 
 export async function createDemoContext(stack: Stack): Promise<DemoContext> {
   const [tess, marco, ana, liza, rico] = await Promise.all(
@@ -23,9 +60,22 @@ export async function createDemoContext(stack: Stack): Promise<DemoContext> {
 
   return {
     users: {tess, marco, ana, liza, rico},
-    personal: {...personal, personIds: {tess: personal.personId}},
+    personal: {
+      ...(await setUpSpace(tess, personal, {
+        cash: 4500,
+        gcash: 2200,
+        bank: 38_000,
+        card: 3200,
+      })),
+      personIds: {tess: personal.personId},
+    },
     eatery: {
-      ...eatery,
+      ...(await setUpSpace(tess, eatery, {
+        cash: 12_000,
+        gcash: 9000,
+        bank: 25_000,
+        card: 2400,
+      })),
       personIds: {
         tess: eatery.personId,
         marco: await addPerson(eatery, marco, 'manage'),
@@ -34,7 +84,12 @@ export async function createDemoContext(stack: Stack): Promise<DemoContext> {
       },
     },
     family: {
-      ...family,
+      ...(await setUpSpace(tess, family, {
+        cash: 6000,
+        gcash: 3500,
+        bank: 15_000,
+        card: 0,
+      })),
       personIds: {
         tess: family.personId,
         marco: await addPerson(family, marco, 'add'),
