@@ -71,8 +71,8 @@ export async function createDemoContext(stack: Stack): Promise<DemoContext> {
     },
     eatery: {
       ...(await setUpSpace(tess, eatery, {
-        cash: 12_000,
-        gcash: 9000,
+        cash: 15_000,
+        gcash: 14_000,
         bank: 25_000,
         card: 2400,
       })),

@@ -1,9 +1,10 @@
 import type {Stack} from '../stack';
 import {createDemoContext} from './createDemoContext';
 import type {DemoContext} from './DemoContext';
+import {loadEntries} from './entries';
 
 /** One loader a feature. They run in this order. */
-const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [];
+const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [loadEntries];
 
 /** Fills an empty server through its public API. */
 export async function loadDemoData(stack: Stack): Promise<DemoContext> {
