@@ -135,6 +135,19 @@ pub enum ApiError {
     #[error("a reversed entry or a mirror cannot be edited")]
     EntryNotEditable,
 
+    // Loans
+    #[error("`amountCentavos` exceeds the outstanding debt")]
+    #[serde(rename_all = "camelCase")]
+    RepaymentExceedsDebt { outstanding_centavos: Centavos },
+    #[error("the repayment {repayment_entry_id} must be reversed before the loan")]
+    #[serde(rename_all = "camelCase")]
+    LoanHasRepayments {
+        repayment_entry_id: Uuid,
+        repayment_note: String,
+        repayment_date: NaiveDate,
+        repayment_centavos: Centavos,
+    },
+
     // Members and invites
     #[error("the group's last manager cannot leave, be removed or be demoted")]
     LastManager,

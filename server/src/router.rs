@@ -15,6 +15,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::health::routes())
         .merge(crate::home::routes())
         .merge(crate::invites::routes())
+        .merge(crate::loans::routes())
         .merge(crate::members::routes())
         .merge(crate::people::routes())
         .merge(crate::quick_actions::routes())

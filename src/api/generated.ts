@@ -347,6 +347,28 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    createLoanOffset: build.mutation<
+      CreateLoanOffsetApiResponse,
+      CreateLoanOffsetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/loan-offsets`,
+        method: "POST",
+        body: queryArg.debtRequest,
+      }),
+    }),
+    getLoans: build.query<GetLoansApiResponse, GetLoansApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/loans`,
+      }),
+    }),
+    createLoan: build.mutation<CreateLoanApiResponse, CreateLoanApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/loans`,
+        method: "POST",
+        body: queryArg.debtRequest,
+      }),
+    }),
     setMemberRole: build.mutation<
       SetMemberRoleApiResponse,
       SetMemberRoleApiArg
@@ -389,6 +411,19 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.linkPersonRequest,
       }),
     }),
+    getPersonLoans: build.query<
+      GetPersonLoansApiResponse,
+      GetPersonLoansApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/people/${encodeURIComponent(String(queryArg.personId))}/loans`,
+        params: {
+          otherPersonId: queryArg.otherPersonId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     setQuickActions: build.mutation<
       SetQuickActionsApiResponse,
       SetQuickActionsApiArg
@@ -397,6 +432,16 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/quick-actions`,
         method: "PUT",
         body: queryArg.quickActions,
+      }),
+    }),
+    createRepayment: build.mutation<
+      CreateRepaymentApiResponse,
+      CreateRepaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/repayments`,
+        method: "POST",
+        body: queryArg.debtRequest,
       }),
     }),
     listSuggestions: build.query<
@@ -650,6 +695,21 @@ export type LeaveGroupApiResponse = unknown;
 export type LeaveGroupApiArg = {
   spaceId: string;
 };
+export type CreateLoanOffsetApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CreateLoanOffsetApiArg = {
+  spaceId: string;
+  debtRequest: DebtRequest;
+};
+export type GetLoansApiResponse = /** status 200 undefined */ LoanOverview;
+export type GetLoansApiArg = {
+  spaceId: string;
+};
+export type CreateLoanApiResponse = /** status 200 undefined */ PostingResponse;
+export type CreateLoanApiArg = {
+  spaceId: string;
+  debtRequest: DebtRequest;
+};
 export type SetMemberRoleApiResponse = unknown;
 export type SetMemberRoleApiArg = {
   spaceId: string;
@@ -682,11 +742,28 @@ export type LinkPersonApiArg = {
   personId: string;
   linkPersonRequest: LinkPersonRequest;
 };
+export type GetPersonLoansApiResponse = /** status 200 undefined */ PersonLoans;
+export type GetPersonLoansApiArg = {
+  /** The other party. The default is the space. */
+  otherPersonId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 200, 50 by default. */
+  limit?: number;
+  spaceId: string;
+  personId: string;
+};
 export type SetQuickActionsApiResponse =
   /** status 200 undefined */ QuickActions;
 export type SetQuickActionsApiArg = {
   spaceId: string;
   quickActions: QuickActions;
+};
+export type CreateRepaymentApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CreateRepaymentApiArg = {
+  spaceId: string;
+  debtRequest: DebtRequest;
 };
 export type ListSuggestionsApiResponse =
   /** status 200 undefined */ Suggestions;
@@ -828,6 +905,17 @@ export type ApiError =
     }
   | {
       code: "entry_not_editable";
+    }
+  | {
+      code: "repayment_exceeds_debt";
+      outstandingCentavos: Centavos;
+    }
+  | {
+      code: "loan_has_repayments";
+      repaymentCentavos: Centavos;
+      repaymentDate: string;
+      repaymentEntryId: string;
+      repaymentNote: string;
     }
   | {
       code: "last_manager";
@@ -1319,6 +1407,62 @@ export type JoinRequest = {
 export type Approval = {
   role: Role;
 };
+export type DebtRequest = PostingOptions & {
+  /** The account that pays or receives. Null when none of the space's money moves. */
+  accountId?: string | null;
+  amountCentavos: Amount;
+  /** Who owes. Null is the space. */
+  borrowerPersonId?: string | null;
+  /** At most one day after the space's today. */
+  date: string;
+  /** Of a loan only. */
+  dueDate?: string | null;
+  /** The client id, which becomes the entry's id. */
+  id: string;
+  /** Who is owed. Null is the space. */
+  lenderPersonId?: string | null;
+  note: Note;
+};
+export type DebtSummary = {
+  /** Whether the caller may change a due date or record a repayment that moves no account. */
+  canActAsLender: boolean;
+  canRecordRepayment: boolean;
+  /** The earliest due date of an open loan. */
+  nextDueDate: string | null;
+  openLoanCount: number;
+  outstandingCentavos: Centavos;
+  /** The sum of the loans made since this debt was last zero. */
+  principalCentavos: Centavos;
+};
+export type LoanPair = {
+  canOffset: boolean;
+  /** `personDebt` less `otherDebt`. */
+  netCentavos: Centavos;
+  /** What the other party owes `person`. */
+  otherDebt: DebtSummary;
+  otherPerson: PersonSummary | null;
+  person: PersonSummary;
+  /** What `person` owes the other party. */
+  personDebt: DebtSummary;
+};
+export type GroupLoanPair = {
+  /** Read-only here, so its permissions are all false. */
+  pair: LoanPair;
+  spaceId: string;
+};
+export type LoanTotals = {
+  owedBySpaceCentavos: Centavos;
+  owedToSpaceCentavos: Centavos;
+};
+export type LoanOverview = {
+  /** In a Personal space, the caller's open debts in their groups. Otherwise empty. */
+  groupPairs: GroupLoanPair[];
+  /** The pairs with an open loan, earliest due date first, then the largest balance. */
+  openPairs: LoanPair[];
+  /** The pairs that have a history and no open loan, by name. */
+  settledPairs: LoanPair[];
+  totals: LoanTotals;
+};
 export type RoleRequest = {
   role: Role;
 };
@@ -1350,6 +1494,20 @@ export type RenamePersonRequest = {
 export type LinkPersonRequest = {
   /** The active member who receives the history. */
   memberPersonId: string;
+};
+export type LoanItem = {
+  balanceCentavos: Centavos | null;
+  entry: EntrySummary;
+  /** What remains of a loan now. Zero for any other entry. */
+  outstandingCentavos: Centavos;
+};
+export type PersonLoans = {
+  /** Loans and repayments, reversed ones included, newest first. */
+  history: LoanItem[];
+  nextCursor: string | null;
+  /** On the first page, the next 20 loans that repayments settle in each direction. */
+  openLoans: LoanItem[];
+  pair: LoanPair;
 };
 export type QuickActions = {
   /** Up to 6 distinct actions, in display order. */
@@ -1441,6 +1599,10 @@ export const {
   useApproveJoinRequestMutation,
   useDenyJoinRequestMutation,
   useLeaveGroupMutation,
+  useCreateLoanOffsetMutation,
+  useGetLoansQuery,
+  useLazyGetLoansQuery,
+  useCreateLoanMutation,
   useSetMemberRoleMutation,
   useRemoveMemberMutation,
   useListPeopleQuery,
@@ -1448,7 +1610,10 @@ export const {
   useCreatePersonMutation,
   useRenamePersonMutation,
   useLinkPersonMutation,
+  useGetPersonLoansQuery,
+  useLazyGetPersonLoansQuery,
   useSetQuickActionsMutation,
+  useCreateRepaymentMutation,
   useListSuggestionsQuery,
   useLazyListSuggestionsQuery,
   useListTimeZonesQuery,

@@ -4,7 +4,10 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::error::{ApiError, ApiResult};
+use crate::{
+    error::{ApiError, ApiResult},
+    loans::check_loan_removal,
+};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum Removal {
@@ -19,6 +22,7 @@ pub async fn check_removal(
     entry_ids: &[Uuid],
     removal: Removal,
 ) -> ApiResult<()> {
+    check_loan_removal(connection, space_id, entry_ids).await?;
     check_payments(connection, space_id, entry_ids, removal).await
 }
 
