@@ -55,7 +55,7 @@ async fn delete_photo(State(state): State<AppState>, user: CurrentUser) -> ApiRe
 
 /// Get a user's photo
 ///
-/// It is visible to that user, to members of their groups, and to managers who decide their join request.
+/// It is visible to that user and to the active members of their groups.
 #[utoipa::path(get, path = "/photos/{photoId}", tag = "users", responses((status = OK, body = Jpeg, content_type = "image/jpeg")))]
 async fn get_photo(
     State(state): State<AppState>,
@@ -66,13 +66,9 @@ async fn get_photo(
     sqlx::query_scalar!(
         "SELECT jpeg FROM photos
          WHERE id = $1 AND EXISTS (
-             SELECT FROM memberships AS viewer
-             WHERE viewer.user_id = $2 AND viewer.status = 'active' AND (
-                 EXISTS (
-                     SELECT FROM memberships
-                     WHERE space_id = viewer.space_id AND user_id = photos.user_id AND status = 'active'
-                 )
-             )
+             SELECT FROM memberships AS owner JOIN memberships AS viewer USING (space_id)
+             WHERE owner.user_id = photos.user_id AND owner.status = 'active'
+                 AND viewer.user_id = $2 AND viewer.status = 'active'
          )",
         photo_id,
         user.id,

@@ -6,17 +6,9 @@ import {z} from 'zod';
 import {useLanguage} from '../../hooks/useLanguage';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useSendCode} from '../../hooks/useSendCode';
-import {i18n} from '../../i18n/i18n';
+import {emailSchema} from '../../utils/emailSchema';
 
-const signInSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
-      error: () => i18n.t('signIn:emailInvalid'),
-    }),
-});
+const signInSchema = z.object({email: emailSchema});
 
 interface SignInModel {
   control: Control<z.infer<typeof signInSchema>>;
