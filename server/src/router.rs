@@ -12,6 +12,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::auth::routes())
         .merge(crate::categories::routes())
         .merge(crate::entries::routes())
+        .merge(crate::exports::routes())
         .merge(crate::health::routes())
         .merge(crate::home::routes())
         .merge(crate::invites::routes())
@@ -19,7 +20,9 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::members::routes())
         .merge(crate::people::routes())
         .merge(crate::quick_actions::routes())
+        .merge(crate::reports::routes())
         .merge(crate::spaces::routes())
+        .merge(crate::spending_limits::routes())
         .merge(crate::time_zone::routes())
         .merge(crate::users::routes())
 }

@@ -3,7 +3,8 @@ use std::sync::Arc;
 use sqlx::PgPool;
 
 use crate::{
-    auth::token::TokenKeys, clock::Clock, config::Config, mail::Mailer, rate_limit::RateLimits,
+    auth::token::TokenKeys, clock::Clock, config::Config, exports::ExportSlots, mail::Mailer,
+    rate_limit::RateLimits,
 };
 
 #[derive(Clone)]
@@ -12,6 +13,7 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub config: Arc<Config>,
+    pub export_slots: ExportSlots,
     pub rate_limits: Arc<RateLimits>,
     pub token_keys: Arc<TokenKeys>,
 }
@@ -27,6 +29,7 @@ impl AppState {
             pool,
             clock,
             mailer,
+            export_slots: ExportSlots::default(),
             rate_limits: Arc::new(RateLimits::new(&config)),
             token_keys: Arc::new(TokenKeys::from_secret(&config.jwt_secret)?),
             config: Arc::new(config),

@@ -288,6 +288,14 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.entryChanges,
       }),
     }),
+    downloadAllRecords: build.query<
+      DownloadAllRecordsApiResponse,
+      DownloadAllRecordsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/export`,
+      }),
+    }),
     getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
       query: (queryArg) => ({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/home`,
@@ -442,6 +450,71 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/repayments`,
         method: "POST",
         body: queryArg.debtRequest,
+      }),
+    }),
+    getMonthReport: build.query<
+      GetMonthReportApiResponse,
+      GetMonthReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/reports`,
+        params: {
+          month: queryArg.month,
+        },
+      }),
+    }),
+    downloadMonthPdf: build.query<
+      DownloadMonthPdfApiResponse,
+      DownloadMonthPdfApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/reports/pdf`,
+        params: {
+          month: queryArg.month,
+          language: queryArg.language,
+        },
+      }),
+    }),
+    downloadMonthWorkbook: build.query<
+      DownloadMonthWorkbookApiResponse,
+      DownloadMonthWorkbookApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/reports/xlsx`,
+        params: {
+          month: queryArg.month,
+          language: queryArg.language,
+        },
+      }),
+    }),
+    listSpendingLimits: build.query<
+      ListSpendingLimitsApiResponse,
+      ListSpendingLimitsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/spending-limits`,
+        params: {
+          month: queryArg.month,
+        },
+      }),
+    }),
+    setSpendingLimit: build.mutation<
+      SetSpendingLimitApiResponse,
+      SetSpendingLimitApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/spending-limits/${encodeURIComponent(String(queryArg.categoryId))}`,
+        method: "PUT",
+        body: queryArg.setSpendingLimitRequest,
+      }),
+    }),
+    removeSpendingLimit: build.mutation<
+      RemoveSpendingLimitApiResponse,
+      RemoveSpendingLimitApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/spending-limits/${encodeURIComponent(String(queryArg.categoryId))}`,
+        method: "DELETE",
       }),
     }),
     listSuggestions: build.query<
@@ -655,6 +728,10 @@ export type UpdateEntryApiArg = {
   entryId: string;
   entryChanges: EntryChanges;
 };
+export type DownloadAllRecordsApiResponse = /** status 200 The archive */ Blob;
+export type DownloadAllRecordsApiArg = {
+  spaceId: string;
+};
 export type GetHomeApiResponse = /** status 200 undefined */ Home;
 export type GetHomeApiArg = {
   spaceId: string;
@@ -764,6 +841,48 @@ export type CreateRepaymentApiResponse =
 export type CreateRepaymentApiArg = {
   spaceId: string;
   debtRequest: DebtRequest;
+};
+export type GetMonthReportApiResponse =
+  /** status 200 The month's figures */ MonthReport;
+export type GetMonthReportApiArg = {
+  spaceId: string;
+  /** `YYYY-MM`. The default is the space's current month. */
+  month?: string;
+};
+export type DownloadMonthPdfApiResponse = /** status 200 The statement */ Blob;
+export type DownloadMonthPdfApiArg = {
+  spaceId: string;
+  /** `YYYY-MM`. The default is the space's current month. */
+  month?: string;
+  /** The language of the file's labels. The default is English. */
+  language?: "en" | "fil";
+};
+export type DownloadMonthWorkbookApiResponse =
+  /** status 200 The workbook */ Blob;
+export type DownloadMonthWorkbookApiArg = {
+  spaceId: string;
+  /** `YYYY-MM`. The default is the space's current month. */
+  month?: string;
+  /** The language of the file's labels. The default is English. */
+  language?: "en" | "fil";
+};
+export type ListSpendingLimitsApiResponse =
+  /** status 200 In category order */ SpendingLimit[];
+export type ListSpendingLimitsApiArg = {
+  spaceId: string;
+  /** `YYYY-MM`. The default is the space's current month. */
+  month?: string;
+};
+export type SetSpendingLimitApiResponse = unknown;
+export type SetSpendingLimitApiArg = {
+  spaceId: string;
+  categoryId: string;
+  setSpendingLimitRequest: SetSpendingLimitRequest;
+};
+export type RemoveSpendingLimitApiResponse = unknown;
+export type RemoveSpendingLimitApiArg = {
+  spaceId: string;
+  categoryId: string;
 };
 export type ListSuggestionsApiResponse =
   /** status 200 undefined */ Suggestions;
@@ -1513,6 +1632,79 @@ export type QuickActions = {
   /** Up to 6 distinct actions, in display order. */
   actions: QuickAction[];
 };
+export type Month = string;
+export type MonthProfit = {
+  expensesCentavos: Centavos;
+  incomeCentavos: Centavos;
+  month: Month;
+  payrollCentavos: Centavos;
+  /** Sales + income − expenses − payroll. */
+  profitCentavos: Centavos;
+  salesCentavos: Centavos;
+  /** Expenses + payroll. */
+  totalExpensesCentavos: Centavos;
+};
+export type CashChangeCause =
+  | "profit"
+  | "new_accounts"
+  | "outside_transfers"
+  | "covered_by_members"
+  | "cards"
+  | "loans"
+  | "corrections"
+  | "profit_shared";
+export type CashChange = {
+  amountCentavos: Centavos;
+  cause: CashChangeCause;
+};
+export type CashByKind = {
+  closingCentavos: Centavos;
+  kind: AccountKind;
+  openingCentavos: Centavos;
+};
+export type CashFlow = {
+  /** The rows sum to closing − opening. Rows of zero are left out. */
+  changes: CashChange[];
+  closingCentavos: Centavos;
+  /** One row for each kind of account that the space has. */
+  kinds: CashByKind[];
+  openingCentavos: Centavos;
+};
+export type SpendingLimit = {
+  categoryIcon: string;
+  categoryId: string;
+  categoryName: string;
+  limitCentavos: Centavos;
+  spentCentavos: Centavos;
+};
+export type OutstandingTotals = {
+  billsCentavos: Centavos;
+  loansOwedBySpaceCentavos: Centavos;
+  loansOwedToSpaceCentavos: Centavos;
+  receivablesCentavos: Centavos;
+};
+export type SpendingShare = {
+  amountCentavos: Centavos;
+  /** Null for payroll and for expenses with no category. */
+  categoryId: string | null;
+  categoryName: string | null;
+  isPayroll: boolean;
+};
+export type MonthReport = MonthProfit & {
+  cash: CashFlow;
+  limits: SpendingLimit[];
+  outstanding: OutstandingTotals;
+  /** Pay that was deducted to repay loans. It is a cost that `profitCentavos` omits. */
+  paySettledCentavos: Centavos;
+  /** The five months before this one, oldest first. */
+  previousMonths: MonthProfit[];
+  profitAfterPaySettledCentavos: Centavos;
+  /** Where money went, largest first. The amounts sum to `totalExpensesCentavos`. */
+  spending: SpendingShare[];
+};
+export type SetSpendingLimitRequest = {
+  limitCentavos: Amount;
+};
 export type NameSuggestion = {
   name: string;
   type: EntryType;
@@ -1588,6 +1780,8 @@ export const {
   useGetEntryQuery,
   useLazyGetEntryQuery,
   useUpdateEntryMutation,
+  useDownloadAllRecordsQuery,
+  useLazyDownloadAllRecordsQuery,
   useGetHomeQuery,
   useLazyGetHomeQuery,
   useListInvitesQuery,
@@ -1614,6 +1808,16 @@ export const {
   useLazyGetPersonLoansQuery,
   useSetQuickActionsMutation,
   useCreateRepaymentMutation,
+  useGetMonthReportQuery,
+  useLazyGetMonthReportQuery,
+  useDownloadMonthPdfQuery,
+  useLazyDownloadMonthPdfQuery,
+  useDownloadMonthWorkbookQuery,
+  useLazyDownloadMonthWorkbookQuery,
+  useListSpendingLimitsQuery,
+  useLazyListSpendingLimitsQuery,
+  useSetSpendingLimitMutation,
+  useRemoveSpendingLimitMutation,
   useListSuggestionsQuery,
   useLazyListSuggestionsQuery,
   useListTimeZonesQuery,

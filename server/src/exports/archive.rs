@@ -1,0 +1,103 @@
+//! Writes each of [`TABLES`] as a CSV file into one zip.
+
+use std::{borrow::Cow, io::Write};
+
+use chrono::{DateTime, NaiveDate, Utc};
+use chrono_tz::Tz;
+use sqlx::{
+    AssertSqlSafe, Column, Executor, PgConnection, Row, SqlSafeStr, Statement, TypeInfo, ValueRef,
+    postgres::PgRow,
+};
+use uuid::Uuid;
+use zip::{ZipWriter, write::SimpleFileOptions};
+
+use super::{
+    download::{block_on, iterate_blocking},
+    format::format_decimal,
+    tables::{TABLES, Table},
+};
+use crate::{membership::Membership, money::Centavos};
+
+/// Without it Excel reads a CSV file in the system's legacy encoding.
+const BYTE_ORDER_MARK: &str = "\u{feff}";
+
+pub fn write_archive(
+    snapshot: &mut PgConnection,
+    membership: &Membership,
+    output: &mut impl Write,
+) -> anyhow::Result<()> {
+    let mut archive = ZipWriter::new_stream(output);
+    let options = SimpleFileOptions::default().compression_level(Some(1));
+    for table in TABLES {
+        archive.start_file(table.file_name, options)?;
+        archive.write_all(BYTE_ORDER_MARK.as_bytes())?;
+        write_table(snapshot, membership, table, &mut archive)?;
+    }
+    archive.finish()?;
+    Ok(())
+}
+
+fn write_table(
+    snapshot: &mut PgConnection,
+    membership: &Membership,
+    table: &Table,
+    output: &mut impl Write,
+) -> anyhow::Result<()> {
+    let sql = format!(
+        "WITH caller AS NOT MATERIALIZED
+             (SELECT $1::uuid AS space_id, $2::uuid AS person_id, $3::boolean AS is_manager)
+         {}",
+        table.query
+    );
+    let statement = block_on(snapshot.prepare(AssertSqlSafe(sql).into_sql_str()))?;
+    let mut writer = csv::WriterBuilder::new()
+        .terminator(csv::Terminator::CRLF)
+        .from_writer(output);
+    writer.write_record(statement.columns().iter().map(Column::name))?;
+    let rows = statement
+        .query()
+        .bind(membership.space_id)
+        .bind(membership.person_id)
+        .bind(membership.is_manager())
+        .fetch(snapshot);
+    for row in iterate_blocking(rows) {
+        let row = row?;
+        for column_index in 0..row.len() {
+            writer
+                .write_field(format_cell(&row, column_index, membership.time_zone)?.as_bytes())?;
+        }
+        writer.write_record(None::<&[u8]>)?;
+    }
+    Ok(writer.flush()?)
+}
+
+fn format_cell(row: &PgRow, index: usize, time_zone: Tz) -> sqlx::Result<Cow<'_, str>> {
+    if row.try_get_raw(index)?.is_null() {
+        return Ok("".into());
+    }
+    Ok(match row.column(index).type_info().name() {
+        "INT8" => format_decimal(Centavos(row.try_get(index)?)).into(),
+        "INT4" => row.try_get::<i32, _>(index)?.to_string().into(),
+        "BOOL" => if row.try_get(index)? { "yes" } else { "no" }.into(),
+        "UUID" => row.try_get::<Uuid, _>(index)?.to_string().into(),
+        "DATE" => row.try_get::<NaiveDate, _>(index)?.to_string().into(),
+        "TIMESTAMPTZ" => {
+            let instant: DateTime<Utc> = row.try_get(index)?;
+            instant
+                .with_timezone(&time_zone)
+                .format("%F %T")
+                .to_string()
+                .into()
+        }
+        _ => escape_formula(row.try_get(index)?),
+    })
+}
+
+/// A spreadsheet evaluates a cell that starts with one of these characters; an apostrophe stops it.
+fn escape_formula(text: &str) -> Cow<'_, str> {
+    if text.starts_with(['=', '+', '-', '@', '\t', '\r']) {
+        format!("'{text}").into()
+    } else {
+        text.into()
+    }
+}
