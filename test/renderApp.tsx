@@ -8,30 +8,19 @@ import {
 } from '@testing-library/react-native';
 
 import {App} from '../src/App';
-import {
-  navigationRef,
-  type RootStackParamList,
-} from '../src/navigation/rootStack';
-import {JsonStorage} from '../src/store/JsonStorage';
-import {SESSION_ITEM} from '../src/store/storageItems';
+import type {AppRoute} from '../src/navigation/appRoute';
+import {navigationRef} from '../src/navigation/rootStack';
 import {
   createFakeServices,
   type FakeServices,
 } from './fakes/createFakeServices';
-import {getDefaultUser} from './server/database';
-
-type Route = {
-  [Name in keyof RootStackParamList]: {
-    name: Name;
-    params?: RootStackParamList[Name];
-  };
-}[keyof RootStackParamList];
+import {storeSession} from './storeSession';
 
 export interface RenderAppOptions {
   /** The selected space. Defaults to Personal. */
   space?: {id: string};
   /** A screen to open over Home. */
-  route?: Route;
+  route?: AppRoute;
   isSignedIn?: boolean;
   services?: FakeServices;
 }
@@ -48,7 +37,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function openRoute({name, params}: Route): Promise<void> {
+export async function openRoute({name, params}: AppRoute): Promise<void> {
   await waitFor(() =>
     expect(
       navigationRef.isReady() && navigationRef.getRootState().routeNames,
@@ -67,12 +56,7 @@ export async function renderApp({
   services = createFakeServices(),
 }: RenderAppOptions = {}): Promise<RenderedApp> {
   if (isSignedIn) {
-    const {profile, token} = getDefaultUser();
-    await services.tokenStore.setToken(token);
-    await new JsonStorage(services.storage).write(SESSION_ITEM, {
-      userId: profile.id,
-      selectedSpaceId: space?.id ?? null,
-    });
+    await storeSession(services, space);
   }
   await renderAsync(<App services={services} />);
   if (route) {

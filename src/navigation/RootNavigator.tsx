@@ -9,6 +9,7 @@ import type {Colors} from '../constants/colors';
 import {useSession} from '../hooks/useSession';
 import {useTheme} from '../hooks/useTheme';
 import {SessionLoadingScreen} from '../screens/SessionLoadingScreen/SessionLoadingScreen';
+import {homeScreens} from './homeScreens';
 import {linking} from './linking';
 import {profileScreens} from './profileScreens';
 import {navigationRef, RootStack} from './rootStack';
@@ -18,6 +19,7 @@ import {TabNavigator} from './TabNavigator';
 const signedInScreens = (
   <>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
+    {homeScreens}
     {profileScreens}
   </>
 );

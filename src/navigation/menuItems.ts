@@ -20,5 +20,11 @@ export interface MenuItem {
 
 /** The menu from top to bottom, in the order of the keys in navigation.json. */
 export const menuItems: MenuItem[] = [
+  {
+    labelKey: 'quickActions',
+    icon: 'tune-variant',
+    route: 'QuickActions',
+    isAvailable: ({canAdd}) => canAdd,
+  },
   {labelKey: 'profile', icon: 'account-circle-outline', route: 'Profile'},
 ];

@@ -8,6 +8,7 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {HomeParamList} from './homeScreens';
 import type {ProfileParamList} from './profileScreens';
 import type {SignInParamList} from './signInScreens';
 
@@ -25,6 +26,7 @@ type MainParamList = {
 
 /** The routes of every feature, each declared in its <feature>Screens file. */
 export type RootStackParamList = MainParamList &
+  HomeParamList &
   ProfileParamList &
   SignInParamList;
 

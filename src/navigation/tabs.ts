@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import type {IconName} from '../components/atoms/Icon';
+import {HomeScreen} from '../screens/HomeScreen/HomeScreen';
 import type {TabParamList} from './rootStack';
 
 export interface TabDefinition {
@@ -12,4 +13,6 @@ export interface TabDefinition {
 }
 
 /** The tabs from left to right. */
-export const tabs: TabDefinition[] = [];
+export const tabs: TabDefinition[] = [
+  {name: 'Home', labelKey: 'home', icon: 'home-variant', component: HomeScreen},
+];

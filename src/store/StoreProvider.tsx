@@ -7,28 +7,27 @@ import {
 import {Provider} from 'react-redux';
 import {useServices} from '../services/ServicesContext';
 import {createStore} from './createStore';
-import {watchDeviceEvents} from './deviceEvents';
 import {OfflineDataLoader} from './OfflineDataLoader';
-import {startPersistence} from './persistence';
-import {restoreSession} from './session';
+import {QueueContext} from './queue/QueueContext';
+import {QueueSender} from './queue/QueueSender';
+import {startStore} from './startStore';
 
 export function StoreProvider({children}: PropsWithChildren): ReactElement {
   const services = useServices();
   const [store] = useState(() => createStore(services));
+  const [sender] = useState(() => new QueueSender(store));
 
-  useEffect(() => {
-    const stopFunctions = [
-      startPersistence(store),
-      watchDeviceEvents(store, services.networkMonitor, () => undefined),
-    ];
-    store.dispatch(restoreSession());
-    return () => stopFunctions.forEach(stop => stop());
-  }, [services, store]);
+  useEffect(
+    () => startStore(store, sender, services.networkMonitor),
+    [sender, services, store],
+  );
 
   return (
     <Provider store={store}>
-      <OfflineDataLoader />
-      {children}
+      <QueueContext value={sender}>
+        <OfflineDataLoader />
+        {children}
+      </QueueContext>
     </Provider>
   );
 }

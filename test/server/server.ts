@@ -8,9 +8,10 @@ import {
   type Resolver,
 } from './endpoint';
 import {identityHandlers} from './handlers/identity';
+import {ledgerHandlers} from './handlers/ledger';
 
 /** The in-memory server. It stores and returns records; the real server's tests cover the rules. */
-export const server = setupServer(...identityHandlers);
+export const server = setupServer(...identityHandlers, ...ledgerHandlers);
 
 /** Replaces the endpoint's handler until the end of the test. */
 export function mockEndpoint<Name extends EndpointName>(

@@ -5,6 +5,10 @@ export function isUnsent({status}: QueuedOperation): boolean {
   return status !== 'acknowledged';
 }
 
+export function isRefused({status}: QueuedOperation): boolean {
+  return status === 'refused';
+}
+
 /** The unsent operations whose ids occur in the arguments of `operation`. */
 export function listDependencyIds(
   operation: Operation,

@@ -1,5 +1,10 @@
 import type {RequestError} from '../../api/requestError';
-import type {api} from '../../api/generated';
+import type {
+  Account,
+  api,
+  EntrySummary,
+  PersonSummary,
+} from '../../api/generated';
 
 type Endpoints = typeof api.endpoints;
 
@@ -23,9 +28,23 @@ export interface AccountDelta {
   deltaCentavos: number;
 }
 
+/** The queue supplies the id, the author and defaults for the omitted fields. */
+export type EntryPreview = Partial<EntrySummary> &
+  Pick<EntrySummary, 'type' | 'amountCentavos' | 'date' | 'note' | 'lines'>;
+
 /** How the operation appears on this device until the server's data includes it. */
 export interface OperationPreview {
+  /**
+   * The pending row; its type, date and amount also move Home's monthly cards.
+   * An operation with an entry is a posting: it gets the posting options and can be undone.
+   */
+  entry?: EntryPreview;
+  /** Defaults to the entry's lines. Set it when a balance count already includes one. */
   accountDeltas?: AccountDelta[];
+  /** A new account, with its opening balance. */
+  account?: Account;
+  /** A new name-only person. */
+  person?: PersonSummary;
 }
 
 /** The screen that Edit opens in Needs attention. It must submit the same `id` again. */

@@ -1,0 +1,114 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {ListedEntry} from '../../store/queue/pendingEntries';
+import {formatRelativeDate, type CalendarDate} from '../../utils/dates';
+import {
+  describeMovement,
+  findEntryBadge,
+  getEntryIcon,
+  getEntryTone,
+  getEntryTypeName,
+  getSignedCentavos,
+  isVoided,
+} from '../../utils/entryTypes';
+import {formatCentavos} from '../../utils/money';
+import {Amount} from '../atoms/Amount';
+import {Avatar} from '../atoms/Avatar';
+import {Badge} from '../atoms/Badge';
+import {IconTile} from '../atoms/IconTile';
+import {Text} from '../atoms/Text';
+import {ListRow} from '../molecules/ListRow';
+import {showSnackbar} from './Snackbar';
+
+const AVATAR_SIZE = 18;
+
+export interface EntryRowProps {
+  entry: ListedEntry;
+  today: CalendarDate;
+  /** Names the author, whose avatar always shows. */
+  showsAuthor?: boolean;
+  /** False in a list that is grouped by day. */
+  showsDate?: boolean;
+  /** Replaces the entry's amount, such as with its effect on one account. */
+  signedCentavos?: number;
+  /** A line under the amount, such as a running balance. */
+  caption?: string;
+  /** Not called for a pending entry, which explains itself instead. */
+  onPress?: () => void;
+}
+
+export function EntryRow({
+  entry,
+  today,
+  showsAuthor = false,
+  showsDate = true,
+  signedCentavos,
+  caption,
+  onPress,
+}: EntryRowProps): ReactElement {
+  const {t} = useTranslation('entryRow');
+  const {author, note} = entry;
+  const badge = findEntryBadge(entry);
+  const centavos = signedCentavos ?? getSignedCentavos(entry);
+  const isSigned = signedCentavos !== undefined || entry.direction !== null;
+  const subtitle = [
+    showsAuthor ? author.name : entry.counterparty,
+    describeMovement(entry),
+    showsDate && formatRelativeDate(entry.date, today),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const accessibilityLabel = [
+    note,
+    getEntryTypeName(entry.type),
+    formatCentavos(centavos, {showPlusSign: isSigned}),
+    badge?.label,
+    subtitle,
+    caption,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <ListRow
+      title={note}
+      subtitle={subtitle}
+      struck={isVoided(entry)}
+      accessibilityLabel={accessibilityLabel}
+      onPress={
+        entry.isPending
+          ? () => showSnackbar({message: t('pendingNotice')})
+          : onPress
+      }
+      leading={
+        <IconTile
+          icon={getEntryIcon(entry)}
+          tone={getEntryTone(entry)}
+          corner={
+            <Avatar
+              name={author.name}
+              photoUrl={author.photoUrl}
+              size={AVATAR_SIZE}
+            />
+          }
+        />
+      }
+      trailing={
+        <>
+          <Amount
+            centavos={centavos}
+            signed={isSigned}
+            struck={isVoided(entry)}
+          />
+          {caption ? (
+            <Text variant="label" color="textMuted" align="right">
+              {caption}
+            </Text>
+          ) : null}
+          {badge ? <Badge {...badge} /> : null}
+        </>
+      }
+    />
+  );
+}

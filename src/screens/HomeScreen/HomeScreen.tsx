@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {QueryState} from '../../components/organisms/QueryState';
+import {TabScreen} from '../../navigation/TabScreen';
+import {FirstAccountCard} from './partials/FirstAccountCard';
+import {HomeSkeleton} from './partials/HomeSkeleton';
+import {LatestEntries} from './partials/LatestEntries';
+import {NeedsAttentionBanner} from './partials/NeedsAttentionBanner';
+import {OverdrawnBanner} from './partials/OverdrawnBanner';
+import {QuickActionRow} from './partials/QuickActionRow';
+import {SummaryCards} from './partials/SummaryCards';
+import {useHomeScreen} from './useHomeScreen';
+
+export function HomeScreen(): ReactElement {
+  const {t} = useTranslation('home');
+  const {nickname, query, quickActions, refresh} = useHomeScreen();
+  return (
+    <TabScreen title={t('greeting', {nickname})} onRefresh={refresh}>
+      <NeedsAttentionBanner />
+      <QueryState query={query} skeleton={<HomeSkeleton />}>
+        {summary => (
+          <>
+            <SummaryCards summary={summary} />
+            {summary.overdrawnAccounts.map(account => (
+              <OverdrawnBanner key={account.id} account={account} />
+            ))}
+            {summary.hasAccount ? (
+              <QuickActionRow quickActions={quickActions} />
+            ) : (
+              <FirstAccountCard />
+            )}
+            {summary.hasAccount || summary.latestEntries.length > 0 ? (
+              <LatestEntries entries={summary.latestEntries} />
+            ) : null}
+          </>
+        )}
+      </QueryState>
+    </TabScreen>
+  );
+}

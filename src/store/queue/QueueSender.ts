@@ -1,0 +1,289 @@
+import type {RequestError} from '../../api/requestError';
+import type {AppStore} from '../createStore';
+import {saveQueue} from '../persistence';
+import {selectSpaces} from '../selectors';
+import type {Credentials} from '../sessionSlice';
+import {
+  findNextOperation,
+  isTransient,
+  isUnsent,
+  listAttachmentIds,
+  listDependencyIds,
+} from './operations';
+import {
+  operationChanged,
+  operationSaved,
+  operationsRemoved,
+} from './queueSlice';
+import {sendOperation} from './sendOperation';
+import type {Operation, QueuedOperation, SubmitResult} from './types';
+
+const FIRST_ANSWER_TIMEOUT_MS = 3_000;
+const MIN_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+/** A request that the server keeps failing on must not block the queue forever. */
+const MAX_INTERNAL_ERROR_COUNT = 8;
+export const MAX_UNSENT_COUNT = 1_000;
+
+/** A Save whose editor is still open and waits for the server's answer. */
+interface Submission {
+  result: Promise<SubmitResult>;
+  finish: (result: SubmitResult) => void;
+  /** The refused operation that this Save corrects. */
+  replaced: QueuedOperation | undefined;
+}
+
+/** Sends the queue's operations one at a time, in order, until each is acknowledged or refused. */
+export class QueueSender {
+  private readonly submissions = new Map<string, Submission>();
+  private isStarted = false;
+  private isSending = false;
+  private failureCount = 0;
+  private internalErrorCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly store: AppStore) {}
+
+  /** Returns the function that stops sending. */
+  start(): () => void {
+    this.isStarted = true;
+    let credentials: Credentials | null = null;
+    const unsubscribe = this.store.subscribe(() => {
+      if (credentials !== this.getCredentials()) {
+        credentials = this.getCredentials();
+        this.finishSubmissions();
+        this.retryNow();
+      }
+    });
+    return () => {
+      this.isStarted = false;
+      unsubscribe();
+      clearTimeout(this.retryTimer);
+      this.finishSubmissions();
+    };
+  }
+
+  /**
+   * Stores the operation, then waits up to 3 s for the server's answer. A
+   * refusal within that time is returned and leaves nothing new in the queue.
+   */
+  submit = (operation: Operation): Promise<SubmitResult> => {
+    const existing = this.findOperation(operation.id);
+    if (existing && existing.status !== 'refused') {
+      return (
+        this.submissions.get(operation.id)?.result ??
+        Promise.resolve({status: 'pending'})
+      );
+    }
+    if (
+      !existing &&
+      this.getQueue().filter(isUnsent).length >= MAX_UNSENT_COUNT
+    ) {
+      return Promise.resolve({
+        status: 'refused',
+        error: {code: 'queue_full', status: null},
+      });
+    }
+    const {result} = this.openSubmission(operation.id, existing);
+    this.enqueue(operation, existing);
+    return result;
+  };
+
+  /** Removes an entry that the server cannot have; otherwise queues its deletion. */
+  undo = (id: string): void => {
+    const operation = this.findOperation(id);
+    if (!operation || operation.isUndone) {
+      return;
+    }
+    if (!operation.isAttempted || operation.status === 'refused') {
+      this.discard(id);
+      return;
+    }
+    this.removeOperations(listAttachmentIds(id, this.getQueue()));
+    this.store.dispatch(
+      operationChanged({id, status: 'queued', isUndone: true}),
+    );
+    this.retryNow();
+  };
+
+  discard = (id: string): void => {
+    this.removeOperations([id, ...listAttachmentIds(id, this.getQueue())]);
+    this.retryNow();
+  };
+
+  /** Queues a refused operation again, unchanged. */
+  resend = (id: string): void => {
+    this.store.dispatch(
+      operationChanged({id, status: 'queued', error: undefined}),
+    );
+    this.retryNow();
+  };
+
+  /** Sends without waiting for the end of the backoff. */
+  retryNow = (): void => {
+    clearTimeout(this.retryTimer);
+    if (!this.isSending) {
+      this.sendAll();
+    }
+  };
+
+  private openSubmission(
+    id: string,
+    replaced: QueuedOperation | undefined,
+  ): Submission {
+    let resolveResult: (result: SubmitResult) => void;
+    const result = new Promise<SubmitResult>(resolve => {
+      resolveResult = resolve;
+    });
+    const finish = (submitResult: SubmitResult): void => {
+      clearTimeout(timer);
+      this.submissions.delete(id);
+      resolveResult(submitResult);
+    };
+    const timer = setTimeout(
+      () => finish({status: 'pending'}),
+      FIRST_ANSWER_TIMEOUT_MS,
+    );
+    const submission = {result, finish, replaced};
+    this.submissions.set(id, submission);
+    return submission;
+  }
+
+  private async enqueue(
+    operation: Operation,
+    replaced: QueuedOperation | undefined,
+  ): Promise<void> {
+    const state = this.store.getState();
+    const space = selectSpaces(state).find(({id}) => id === operation.spaceId);
+    this.store.dispatch(
+      operationSaved({
+        ...operation,
+        status: 'queued',
+        spaceName: space?.name ?? '',
+        dependsOn: listDependencyIds(operation, state.queue),
+        savedAtMs: replaced?.savedAtMs ?? Date.now(),
+        submittedAtMs: Date.now(),
+        isAttempted: false,
+        isUndone: false,
+      }),
+    );
+    try {
+      await this.store.dispatch(saveQueue());
+      this.retryNow();
+    } catch {
+      this.refuse(operation.id, {code: 'device_storage_failed', status: null});
+    }
+  }
+
+  private async sendAll(): Promise<void> {
+    this.isSending = true;
+    let canContinue = true;
+    while (canContinue) {
+      const operation = findNextOperation(this.getQueue());
+      const {isOnline} = this.store.getState().connectivity;
+      canContinue =
+        this.isStarted &&
+        isOnline &&
+        operation !== undefined &&
+        (await this.attempt(operation.id));
+    }
+    this.isSending = false;
+    this.finishSubmissions();
+  }
+
+  /** Resolves to false after a failure that has scheduled a retry. */
+  private async attempt(id: string): Promise<boolean> {
+    const credentials = this.getCredentials();
+    this.store.dispatch(operationChanged({id, isAttempted: true}));
+    // Waits for the write of the Save. `enqueue` handles its failure.
+    await this.store.dispatch(saveQueue()).catch(() => undefined);
+    const operation = this.findOperation(id);
+    if (operation?.status !== 'queued' || !this.isStarted) {
+      return true;
+    }
+
+    const allowOverdraft = !this.submissions.has(id);
+    const result = await this.store.dispatch(
+      sendOperation(operation, allowOverdraft),
+    );
+    const isSuperseded =
+      !this.isStarted ||
+      credentials !== this.getCredentials() ||
+      operation !== this.findOperation(id);
+    if (isSuperseded) {
+      return true;
+    }
+    if ('error' in result) {
+      return this.handleError(id, result.error, allowOverdraft);
+    }
+    this.resetBackoff();
+    this.store.dispatch(operationChanged({id, status: 'acknowledged'}));
+    this.submissions.get(id)?.finish({status: 'saved', ...result});
+    return true;
+  }
+
+  private handleError(
+    id: string,
+    error: RequestError,
+    wasOverdraftAllowed: boolean,
+  ): boolean {
+    this.internalErrorCount += error.status === 500 ? 1 : 0;
+    if (
+      isTransient(error) &&
+      this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT
+    ) {
+      const delayMs = MIN_RETRY_DELAY_MS * 2 ** this.failureCount++;
+      this.retryTimer = setTimeout(
+        this.retryNow,
+        Math.min(delayMs, MAX_RETRY_DELAY_MS),
+      );
+      return false;
+    }
+    this.resetBackoff();
+    // The editor closed during the request, so the next attempt allows the overdraft.
+    const isOverdraftNowAllowed =
+      error.code === 'insufficient_funds' &&
+      !wasOverdraftAllowed &&
+      !this.submissions.has(id);
+    if (!isOverdraftNowAllowed) {
+      this.refuse(id, error);
+    }
+    return true;
+  }
+
+  /** An open editor shows the refusal; without one, Needs attention does. */
+  private refuse(id: string, error: RequestError): void {
+    const submission = this.submissions.get(id);
+    if (submission && !submission.replaced) {
+      this.removeOperations([id]);
+    } else {
+      this.store.dispatch(operationChanged({id, status: 'refused', error}));
+    }
+    submission?.finish({status: 'refused', error});
+  }
+
+  private finishSubmissions(): void {
+    this.submissions.forEach(({finish}) => finish({status: 'pending'}));
+  }
+
+  private resetBackoff(): void {
+    this.failureCount = 0;
+    this.internalErrorCount = 0;
+  }
+
+  private removeOperations(ids: string[]): void {
+    this.store.dispatch(operationsRemoved(ids));
+  }
+
+  private findOperation(operationId: string): QueuedOperation | undefined {
+    return this.getQueue().find(({id}) => id === operationId);
+  }
+
+  private getQueue(): QueuedOperation[] {
+    return this.store.getState().queue;
+  }
+
+  private getCredentials(): Credentials | null {
+    return this.store.getState().session.credentials;
+  }
+}

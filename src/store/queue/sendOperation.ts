@@ -1,0 +1,60 @@
+import {isPlainObject} from '@reduxjs/toolkit';
+import {isRequestError, type RequestError} from '../../api/requestError';
+import {api} from '../../api/generated';
+import type {AppThunk} from '../createStore';
+import type {OperationRequest, QueuedOperation} from './types';
+
+export type SendResult = {response: unknown} | {error: RequestError};
+
+type InitiateMutation = (
+  args: unknown,
+  options: {track: boolean},
+) => AppThunk<Promise<{data?: unknown; error?: unknown}>>;
+
+/** Adds `options` to the body, which is the only argument that is an object. */
+function addToBody(args: unknown, options: object): object {
+  return Object.fromEntries(
+    Object.entries(args as object).map(([name, value]) => [
+      name,
+      isPlainObject(value) ? {...value, ...options} : value,
+    ]),
+  );
+}
+
+function buildRequest(
+  {id, isUndone, preview, request, savedAtMs, spaceId}: QueuedOperation,
+  allowOverdraft: boolean,
+): {endpoint: OperationRequest['endpoint']; args: unknown} {
+  if (isUndone) {
+    return {endpoint: 'undoEntry', args: {entryId: id, spaceId}};
+  }
+  if (!preview.entry) {
+    return request;
+  }
+  const queuedForMs = Math.max(0, Date.now() - savedAtMs);
+  return {
+    endpoint: request.endpoint,
+    args: addToBody(request.args, {allowOverdraft, queuedForMs}),
+  };
+}
+
+/** Makes one attempt at the operation, or at its Undo. */
+export function sendOperation(
+  operation: QueuedOperation,
+  allowOverdraft: boolean,
+): AppThunk<Promise<SendResult>> {
+  return async dispatch => {
+    const {endpoint, args} = buildRequest(operation, allowOverdraft);
+    // `OperationRequest` has already matched the arguments to the endpoint.
+    const initiate = api.endpoints[endpoint].initiate as InitiateMutation;
+    const {data, error} = await dispatch(initiate(args, {track: false}));
+    if (error === undefined) {
+      return {response: data};
+    }
+    return {
+      error: isRequestError(error)
+        ? error
+        : {code: 'unexpected_response', status: null},
+    };
+  };
+}
