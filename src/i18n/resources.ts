@@ -1,6 +1,9 @@
+import enAccounts from './locales/en/accounts.json';
+import enCategories from './locales/en/categories.json';
 import enCommon from './locales/en/common.json';
 import enEntryRow from './locales/en/entryRow.json';
 import enErrors from './locales/en/errors.json';
+import enHistory from './locales/en/history.json';
 import enHome from './locales/en/home.json';
 import enNavigation from './locales/en/navigation.json';
 import enNeedsAttention from './locales/en/needsAttention.json';
@@ -8,9 +11,12 @@ import enPosting from './locales/en/posting.json';
 import enProfile from './locales/en/profile.json';
 import enSignIn from './locales/en/signIn.json';
 import enValidation from './locales/en/validation.json';
+import filAccounts from './locales/fil/accounts.json';
+import filCategories from './locales/fil/categories.json';
 import filCommon from './locales/fil/common.json';
 import filEntryRow from './locales/fil/entryRow.json';
 import filErrors from './locales/fil/errors.json';
+import filHistory from './locales/fil/history.json';
 import filHome from './locales/fil/home.json';
 import filNavigation from './locales/fil/navigation.json';
 import filNeedsAttention from './locales/fil/needsAttention.json';
@@ -22,9 +28,12 @@ import filValidation from './locales/fil/validation.json';
 /** One namespace a feature, in alphabetical order. */
 export const resources = {
   en: {
+    accounts: enAccounts,
+    categories: enCategories,
     common: enCommon,
     entryRow: enEntryRow,
     errors: enErrors,
+    history: enHistory,
     home: enHome,
     navigation: enNavigation,
     needsAttention: enNeedsAttention,
@@ -34,9 +43,12 @@ export const resources = {
     validation: enValidation,
   },
   fil: {
+    accounts: filAccounts,
+    categories: filCategories,
     common: filCommon,
     entryRow: filEntryRow,
     errors: filErrors,
+    history: filHistory,
     home: filHome,
     navigation: filNavigation,
     needsAttention: filNeedsAttention,

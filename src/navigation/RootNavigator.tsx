@@ -9,6 +9,9 @@ import type {Colors} from '../constants/colors';
 import {useSession} from '../hooks/useSession';
 import {useTheme} from '../hooks/useTheme';
 import {SessionLoadingScreen} from '../screens/SessionLoadingScreen/SessionLoadingScreen';
+import {accountScreens} from './accountScreens';
+import {categoryScreens} from './categoryScreens';
+import {historyScreens} from './historyScreens';
 import {homeScreens} from './homeScreens';
 import {linking} from './linking';
 import {profileScreens} from './profileScreens';
@@ -19,6 +22,9 @@ import {TabNavigator} from './TabNavigator';
 const signedInScreens = (
   <>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
+    {accountScreens}
+    {categoryScreens}
+    {historyScreens}
     {homeScreens}
     {profileScreens}
   </>

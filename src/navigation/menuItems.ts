@@ -20,6 +20,9 @@ export interface MenuItem {
 
 /** The menu from top to bottom, in the order of the keys in navigation.json. */
 export const menuItems: MenuItem[] = [
+  {labelKey: 'accounts', icon: 'wallet-outline', route: 'Accounts'},
+  {labelKey: 'entries', icon: 'format-list-bulleted', route: 'Entries'},
+  {labelKey: 'categories', icon: 'shape-outline', route: 'Categories'},
   {
     labelKey: 'quickActions',
     icon: 'tune-variant',

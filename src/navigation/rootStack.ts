@@ -8,6 +8,9 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {AccountParamList} from './accountScreens';
+import type {CategoryParamList} from './categoryScreens';
+import type {HistoryParamList} from './historyScreens';
 import type {HomeParamList} from './homeScreens';
 import type {ProfileParamList} from './profileScreens';
 import type {SignInParamList} from './signInScreens';
@@ -26,6 +29,9 @@ type MainParamList = {
 
 /** The routes of every feature, each declared in its <feature>Screens file. */
 export type RootStackParamList = MainParamList &
+  AccountParamList &
+  CategoryParamList &
+  HistoryParamList &
   HomeParamList &
   ProfileParamList &
   SignInParamList;

@@ -61,4 +61,7 @@ export const amountSchema = createAmountSchema();
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH, () =>
   i18n.t('validation:noteRequired'),
 );
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH, () =>
+  i18n.t('validation:nameRequired'),
+);
 export const counterpartySchema = createOptionalTextSchema(MAX_NAME_LENGTH);

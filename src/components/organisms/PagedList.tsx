@@ -34,8 +34,8 @@ interface PagedListProps<Item> {
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   header?: ReactNode;
-  /** Shown when the query has loaded and there are no sections. */
-  emptyState: ReactNode;
+  /** Shown when the query has loaded and every section is empty. */
+  emptyState?: ReactNode;
   /** Defaults to refetching `query`. */
   onRefresh?: () => unknown;
 }
@@ -43,7 +43,7 @@ interface PagedListProps<Item> {
 /** A virtualized, endless list of cards that fills a screen with `scrollable={false}`. */
 export function PagedList<Item>({
   query,
-  sections,
+  sections: allSections,
   getKey,
   renderRow,
   header,
@@ -53,6 +53,7 @@ export function PagedList<Item>({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const listProps = useScreenListProps(onRefresh);
+  const sections = allSections.filter(({data}) => data.length > 0);
   const firstPageQuery = query.isFetchNextPageError
     ? {...query, error: undefined}
     : query;
