@@ -1,6 +1,9 @@
 /** Vite forwards this path to the server, so the server needs no CORS. */
 export const API_PROXY_PATH = '/api';
 
+/** Keeps the app's localStorage keys apart from those of the other stand-ins. */
+export const APP_KEY_PREFIX = 'app.';
+
 export const TOKEN_STORAGE_KEY = 'preview.token';
 
 /** Set this localStorage key to `denied` to preview a refused camera permission. */

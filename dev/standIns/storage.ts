@@ -1,14 +1,13 @@
 import type {KeyValueStorage} from '../../src/services/KeyValueStorage';
-
-// The prefix keeps the app's keys apart from those of the other stand-ins.
-const KEY_PREFIX = 'app.';
+import {APP_KEY_PREFIX} from '../previewSettings';
 
 export const storage: KeyValueStorage = {
-  getItem: async key => localStorage.getItem(KEY_PREFIX + key),
-  setItem: async (key, value) => localStorage.setItem(KEY_PREFIX + key, value),
-  removeItem: async key => localStorage.removeItem(KEY_PREFIX + key),
+  getItem: async key => localStorage.getItem(APP_KEY_PREFIX + key),
+  setItem: async (key, value) =>
+    localStorage.setItem(APP_KEY_PREFIX + key, value),
+  removeItem: async key => localStorage.removeItem(APP_KEY_PREFIX + key),
   getAllKeys: async () =>
     Object.keys(localStorage)
-      .filter(key => key.startsWith(KEY_PREFIX))
-      .map(key => key.slice(KEY_PREFIX.length)),
+      .filter(key => key.startsWith(APP_KEY_PREFIX))
+      .map(key => key.slice(APP_KEY_PREFIX.length)),
 };

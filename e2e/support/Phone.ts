@@ -2,11 +2,13 @@ import {readFile} from 'node:fs/promises';
 import type {Locator, Page, Route} from '@playwright/test';
 import {
   API_PROXY_PATH,
+  APP_KEY_PREFIX,
   CAMERA_PERMISSION_STORAGE_KEY,
   SCANNER_INPUT_LABEL,
   TOKEN_STORAGE_KEY,
 } from '../../dev/previewSettings';
 import type {SignedInUser} from '../../dev/signUp';
+import {SESSION_ITEM, type StoredSession} from '../../src/store/storageItems';
 import {stack} from './stack';
 
 const SAMPLE_PHOTO_PATH =
@@ -37,12 +39,22 @@ export class Phone {
   /** Starts the app, signed in as `user` if given. `path` is a deep link's path. */
   async openApp(user?: SignedInUser, path = '/'): Promise<void> {
     if (user) {
+      const session: StoredSession = {userId: user.id, selectedSpaceId: null};
       await this.page.context().setStorageState({
         cookies: [],
         origins: [
           {
             origin: stack.previewUrl,
-            localStorage: [{name: TOKEN_STORAGE_KEY, value: user.token}],
+            localStorage: [
+              {name: TOKEN_STORAGE_KEY, value: user.token},
+              {
+                name: APP_KEY_PREFIX + SESSION_ITEM.key,
+                value: JSON.stringify({
+                  version: SESSION_ITEM.version,
+                  value: session,
+                }),
+              },
+            ],
           },
         ],
       });
