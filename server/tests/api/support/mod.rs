@@ -1,6 +1,7 @@
 mod app;
 mod client;
 mod fakes;
+pub mod ledger;
 
 pub use app::{TestApp, TestSpace, build_config};
 pub use client::{Client, ResponseExt};
