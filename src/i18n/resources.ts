@@ -5,8 +5,10 @@ import enEntryRow from './locales/en/entryRow.json';
 import enErrors from './locales/en/errors.json';
 import enHistory from './locales/en/history.json';
 import enHome from './locales/en/home.json';
+import enLoans from './locales/en/loans.json';
 import enNavigation from './locales/en/navigation.json';
 import enNeedsAttention from './locales/en/needsAttention.json';
+import enPersonPicker from './locales/en/personPicker.json';
 import enPosting from './locales/en/posting.json';
 import enProfile from './locales/en/profile.json';
 import enSignIn from './locales/en/signIn.json';
@@ -18,8 +20,10 @@ import filEntryRow from './locales/fil/entryRow.json';
 import filErrors from './locales/fil/errors.json';
 import filHistory from './locales/fil/history.json';
 import filHome from './locales/fil/home.json';
+import filLoans from './locales/fil/loans.json';
 import filNavigation from './locales/fil/navigation.json';
 import filNeedsAttention from './locales/fil/needsAttention.json';
+import filPersonPicker from './locales/fil/personPicker.json';
 import filPosting from './locales/fil/posting.json';
 import filProfile from './locales/fil/profile.json';
 import filSignIn from './locales/fil/signIn.json';
@@ -35,8 +39,10 @@ export const resources = {
     errors: enErrors,
     history: enHistory,
     home: enHome,
+    loans: enLoans,
     navigation: enNavigation,
     needsAttention: enNeedsAttention,
+    personPicker: enPersonPicker,
     posting: enPosting,
     profile: enProfile,
     signIn: enSignIn,
@@ -50,8 +56,10 @@ export const resources = {
     errors: filErrors,
     history: filHistory,
     home: filHome,
+    loans: filLoans,
     navigation: filNavigation,
     needsAttention: filNeedsAttention,
+    personPicker: filPersonPicker,
     posting: filPosting,
     profile: filProfile,
     signIn: filSignIn,
