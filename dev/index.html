@@ -36,6 +36,10 @@
       #root {
         display: flex;
       }
+      /* Positions glyphs at subpixel offsets, as a phone does. */
+      * {
+        text-rendering: geometricPrecision;
+      }
       /* A phone draws no focus ring around a text field. */
       input,
       textarea {
