@@ -1,6 +1,10 @@
 import type {Account} from '../src/api/generated';
-import type {Operation} from '../src/store/queue/types';
+import {JsonStorage} from '../src/store/JsonStorage';
+import type {Operation, QueuedOperation} from '../src/store/queue/types';
+import {getQueueItem} from '../src/store/storageItems';
 import {buildId, buildLine, TODAY} from './builders';
+import {createFakeServices, type FakeServices} from './fakes/createFakeServices';
+import {getDefaultUser} from './server/database';
 
 interface EntryOptions {
   id?: string;
@@ -58,4 +62,28 @@ export function buildAccountOperation(
     },
     preview: {account},
   };
+}
+
+export function toQueued(
+  operation: Operation,
+  overrides: Partial<QueuedOperation> = {},
+): QueuedOperation {
+  return {
+    ...operation,
+    status: 'queued',
+    spaceName: 'Tess’s Eatery',
+    dependsOn: [],
+    savedAtMs: Date.now(),
+    submittedAtMs: Date.now(),
+    isAttempted: false,
+    isUndone: false,
+    ...overrides,
+  };
+}
+
+/** Returns the services of a device on which the default user left `queue`. */
+export async function createServicesWithQueue(queue: QueuedOperation[]): Promise<FakeServices> {
+  const services = createFakeServices();
+  await new JsonStorage(services.storage).write(getQueueItem(getDefaultUser().profile.id), queue);
+  return services;
 }
