@@ -3,7 +3,10 @@ import {JsonStorage} from '../src/store/JsonStorage';
 import type {Operation, QueuedOperation} from '../src/store/queue/types';
 import {getQueueItem} from '../src/store/storageItems';
 import {buildId, buildLine, TODAY} from './builders';
-import {createFakeServices, type FakeServices} from './fakes/createFakeServices';
+import {
+  createFakeServices,
+  type FakeServices,
+} from './fakes/createFakeServices';
 import {getDefaultUser} from './server/database';
 
 interface EntryOptions {
@@ -82,8 +85,13 @@ export function toQueued(
 }
 
 /** Returns the services of a device on which the default user left `queue`. */
-export async function createServicesWithQueue(queue: QueuedOperation[]): Promise<FakeServices> {
+export async function createServicesWithQueue(
+  queue: QueuedOperation[],
+): Promise<FakeServices> {
   const services = createFakeServices();
-  await new JsonStorage(services.storage).write(getQueueItem(getDefaultUser().profile.id), queue);
+  await new JsonStorage(services.storage).write(
+    getQueueItem(getDefaultUser().profile.id),
+    queue,
+  );
   return services;
 }

@@ -9,11 +9,10 @@ const ANY_SPACE: SpaceTag = {type: 'Space', id: 'any'};
 /** Tags results that hold no record of a space. */
 const NO_SPACE: SpaceTag = {type: 'Space', id: 'none'};
 
-function findSpaceId(value: unknown): string | undefined {
-  return typeof value === 'object' && value !== null && 'spaceId' in value
-    ? (value.spaceId as string | undefined)
-    : undefined;
-}
+/** An extra mutation argument, for a caller that invalidates once after a series of writes. */
+export const DEFERRED_INVALIDATION = {defersInvalidation: true};
+
+type TagArgs = {spaceId?: string; defersInvalidation?: boolean} | undefined;
 
 /** The tags that a write in `spaceId` invalidates; all of them when the space is unknown. */
 export function listTagsOfWrite(spaceId: string | undefined): SpaceTag[] {
@@ -23,21 +22,20 @@ export function listTagsOfWrite(spaceId: string | undefined): SpaceTag[] {
 function listProvidedTags(
   _result: unknown,
   _error: unknown,
-  args: unknown,
+  args: TagArgs,
 ): SpaceTag[] {
-  const spaceId = findSpaceId(args);
-  return [spaceId ? {type: 'Space', id: spaceId} : ANY_SPACE];
+  return [args?.spaceId ? {type: 'Space', id: args.spaceId} : ANY_SPACE];
 }
 
 function listInvalidatedTags(
   _result: unknown,
   error: RequestError | undefined,
-  args: unknown,
+  args: TagArgs,
 ): SpaceTag[] {
   // A refusal invalidates too, because it suggests that the cached state is stale.
-  return error?.code === 'network_unreachable'
+  return args?.defersInvalidation || error?.code === 'network_unreachable'
     ? []
-    : listTagsOfWrite(findSpaceId(args));
+    : listTagsOfWrite(args?.spaceId);
 }
 
 /** Tags every endpoint by its space, so that no feature declares tags. */

@@ -3,7 +3,12 @@ import {screen} from '@testing-library/react-native';
 import {buildAccount, buildEntry, buildLine} from '../../../test/builders';
 import {createGate} from '../../../test/createGate';
 import {advanceTime, renderApp} from '../../../test/renderApp';
-import {addSpace, getDefaultUser, getPersonalSpace, type SpaceRecords} from '../../../test/server/database';
+import {
+  addSpace,
+  getDefaultUser,
+  getPersonalSpace,
+  type SpaceRecords,
+} from '../../../test/server/database';
 import {dropConnection, refuse} from '../../../test/server/endpoint';
 import {getHome} from '../../../test/server/handlers/ledger';
 import {listRequests, mockEndpoint, server} from '../../../test/server/server';
@@ -19,14 +24,24 @@ function addEatery(overrides: Partial<SpaceRecords> = {}): SpaceRecords {
     ],
     entries: [
       buildEntry({type: 'income', amountCentavos: 50_000, note: 'Rebate'}),
-      buildEntry({type: 'expense', direction: 'out', amountCentavos: 100_000, note: 'LPG'}),
-      buildEntry({amountCentavos: 325_000, lines: [buildLine(cash, 'in', 325_000)]}),
+      buildEntry({
+        type: 'expense',
+        direction: 'out',
+        amountCentavos: 100_000,
+        note: 'LPG',
+      }),
+      buildEntry({
+        amountCentavos: 325_000,
+        lines: [buildLine(cash, 'in', 325_000)],
+      }),
     ],
     ...overrides,
   });
 }
 
-function findButton(name: string | RegExp): ReturnType<typeof screen.findByRole> {
+function findButton(
+  name: string | RegExp,
+): ReturnType<typeof screen.findByRole> {
   return screen.findByRole('button', {name});
 }
 
@@ -39,25 +54,36 @@ function goOffline(): void {
 test('the three cards show cash, sales and spending with their second lines', async () => {
   await renderApp({space: addEatery()});
 
-  expect(await findButton('Cash on hand, ₱18,420.50, Bank and e-wallets ₱4,180.00')).toBeVisible();
-  expect(await findButton('Sales this month, ₱3,250.00, Other income ₱500.00')).toBeVisible();
+  expect(
+    await findButton('Cash on hand, ₱18,420.50, Bank and e-wallets ₱4,180.00'),
+  ).toBeVisible();
+  expect(
+    await findButton('Sales this month, ₱3,250.00, Other income ₱500.00'),
+  ).toBeVisible();
   expect(await findButton('Spending this month, ₱1,000.00')).toBeVisible();
 });
 
 test('a group’s entry names its author, account and day', async () => {
   await renderApp({space: addEatery()});
 
-  expect(await findButton('Lunch sales, Sale, +₱3,250.00, Ana · Cash · Today')).toBeVisible();
+  expect(
+    await findButton('Lunch sales, Sale, +₱3,250.00, Ana · Cash · Today'),
+  ).toBeVisible();
 });
 
 test('the spending card opens this month’s expenses and pay', async () => {
+  mockEndpoint('listEntries', dropConnection);
   const {user} = await renderApp({space: addEatery()});
 
   await user.press(await findButton(/^Spending this month/));
 
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: 'Entries',
-    params: {types: ['expense', 'payroll'], from: '2027-03-01', to: '2027-03-31'},
+    params: {
+      types: ['expense', 'payroll'],
+      from: '2027-03-01',
+      to: '2027-03-31',
+    },
   });
 });
 
@@ -71,7 +97,9 @@ test('a member who cannot add accounts is told who can', async () => {
   await renderApp({space: addSpace({role: 'add'})});
 
   expect(await screen.findByText('No accounts yet')).toBeVisible();
-  expect(screen.queryByRole('button', {name: 'Add your first account'})).toBeNull();
+  expect(
+    screen.queryByRole('button', {name: 'Add your first account'}),
+  ).toBeNull();
 });
 
 test('a Viewer has no Quick Actions', async () => {
@@ -79,7 +107,9 @@ test('a Viewer has no Quick Actions', async () => {
 
   await findButton(/^Lunch sales/);
 
-  expect(screen.queryByRole('button', {name: /^(Sale|Edit Quick Actions)$/})).toBeNull();
+  expect(
+    screen.queryByRole('button', {name: /^(Sale|Edit Quick Actions)$/}),
+  ).toBeNull();
 });
 
 test('an account below zero has a warning, and a credit card has none', async () => {
@@ -138,7 +168,9 @@ test('a slow response for one space never shows in the other', async () => {
   gate.open();
   await advanceTime(1_000);
 
-  expect(screen.getByRole('button', {name: /^Cash on hand/})).toHaveAccessibleName('Cash on hand, ₱50.00');
+  expect(
+    screen.getByRole('button', {name: /^Cash on hand/}),
+  ).toHaveAccessibleName('Cash on hand, ₱50.00');
 });
 
 test('opening the app requests Home once', async () => {

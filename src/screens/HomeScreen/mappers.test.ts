@@ -1,4 +1,9 @@
-import {buildAccount, buildEntry, buildPerson, TODAY} from '../../../test/builders';
+import {
+  buildAccount,
+  buildEntry,
+  buildPerson,
+  TODAY,
+} from '../../../test/builders';
 import {buildEntryOperation, toQueued} from '../../../test/operationBuilders';
 import type {Home} from '../../api/generated';
 import type {Operation} from '../../store/queue/types';
@@ -27,19 +32,24 @@ test.each([
   ['sale', [120_000, 70_000, 0, 10_000]],
   ['income', [120_000, 50_000, 20_000, 10_000]],
   ['expense', [80_000, 50_000, 0, 30_000]],
-] as const)('a pending ₱200 %s moves cash and its own card', (type, expected) => {
-  const summary = summarize(buildEntryOperation('space', cash, {type}));
+] as const)(
+  'a pending ₱200 %s moves cash and its own card',
+  (type, expected) => {
+    const summary = summarize(buildEntryOperation('space', cash, {type}));
 
-  expect([
-    summary.cashCentavos,
-    summary.salesCentavos,
-    summary.incomeCentavos,
-    summary.spendingCentavos,
-  ]).toEqual(expected);
-});
+    expect([
+      summary.cashCentavos,
+      summary.salesCentavos,
+      summary.incomeCentavos,
+      summary.spendingCentavos,
+    ]).toEqual(expected);
+  },
+);
 
 test('a pending sale of last month moves cash only', () => {
-  const summary = summarize(buildEntryOperation('space', cash, {date: '2027-02-28'}));
+  const summary = summarize(
+    buildEntryOperation('space', cash, {date: '2027-02-28'}),
+  );
 
   expect(summary).toMatchObject({cashCentavos: 120_000, salesCentavos: 50_000});
 });
@@ -48,7 +58,10 @@ test('a pending expense that a balance count includes moves spending only', () =
   const operation = buildEntryOperation('space', cash, {type: 'expense'});
   operation.preview.accountDeltas = [];
 
-  expect(summarize(operation)).toMatchObject({cashCentavos: 100_000, spendingCentavos: 30_000});
+  expect(summarize(operation)).toMatchObject({
+    cashCentavos: 100_000,
+    spendingCentavos: 30_000,
+  });
 });
 
 test('a month that begins offline starts from zero', () => {

@@ -13,6 +13,7 @@ import {
 } from '../../store/queue/pendingEntries';
 import {getMultiplier} from '../../store/queue/pendingIds';
 import type {QueuedOperation} from '../../store/queue/types';
+import {isOverdrawn} from '../../utils/accountBalances';
 import {
   getMonth,
   type CalendarDate,
@@ -110,9 +111,7 @@ export function buildHomeSummary(
     cashCentavos: sumBalances(filterByKind('cash')),
     bankAndEwalletCentavos:
       bankAccounts.length > 0 ? sumBalances(bankAccounts) : null,
-    overdrawnAccounts: filterByKind('cash', 'bank', 'ewallet').filter(
-      account => account.balanceCentavos < 0,
-    ),
+    overdrawnAccounts: accounts.filter(isOverdrawn),
     latestEntries: listLatestEntries(home, operations, author),
   };
 }

@@ -1,9 +1,17 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildAccount} from '../../../test/builders';
-import {buildEntryOperation, createServicesWithQueue, toQueued} from '../../../test/operationBuilders';
+import {
+  buildEntryOperation,
+  createServicesWithQueue,
+  toQueued,
+} from '../../../test/operationBuilders';
 import {renderApp, type RenderedApp} from '../../../test/renderApp';
-import {addSpace, getDefaultUser, type SpaceRecords} from '../../../test/server/database';
+import {
+  addSpace,
+  getDefaultUser,
+  type SpaceRecords,
+} from '../../../test/server/database';
 import {refuse} from '../../../test/server/endpoint';
 import {mockEndpoint, server} from '../../../test/server/server';
 import {navigationRef} from '../../navigation/rootStack';
@@ -14,13 +22,22 @@ let space: SpaceRecords;
 beforeEach(() => {
   space = addSpace({accounts: [buildAccount()]});
   mockEndpoint('createEntry', () =>
-    refuse(422, {code: 'account_archived', accountId: space.accounts[0].id, accountName: 'Cash'}),
+    refuse(422, {
+      code: 'account_archived',
+      accountId: space.accounts[0].id,
+      accountName: 'Cash',
+    }),
   );
 });
 
 /** Starts in Personal with one queued expense of the group, and opens it once it is refused. */
-async function openRefusedExpense(overrides: Partial<QueuedOperation> = {}): Promise<RenderedApp> {
-  const operation = buildEntryOperation(space.id, space.accounts[0], {type: 'expense', note: 'Ice'});
+async function openRefusedExpense(
+  overrides: Partial<QueuedOperation> = {},
+): Promise<RenderedApp> {
+  const operation = buildEntryOperation(space.id, space.accounts[0], {
+    type: 'expense',
+    note: 'Ice',
+  });
   const app = await renderApp({
     services: await createServicesWithQueue([toQueued(operation, overrides)]),
   });
@@ -34,7 +51,9 @@ test('a refused entry shows its space, amount and reason, also after a restart',
   await restart();
   await user.press(await screen.findByText('1 entry needs attention'));
 
-  expect(screen.getByText('Tess’s Eatery · Expense · Cash · Mar 15, 2027')).toBeVisible();
+  expect(
+    screen.getByText('Tess’s Eatery · Expense · Cash · Mar 15, 2027'),
+  ).toBeVisible();
   expect(screen.getByText('₱200.00')).toBeVisible();
   expect(screen.getByText(/^Cash is archived/)).toBeVisible();
 });
@@ -53,14 +72,18 @@ test('Discard asks first', async () => {
   const {user} = await openRefusedExpense();
 
   await user.press(screen.getByRole('button', {name: 'Discard'}));
-  await screen.findByText('“Ice” is only on this phone. It will be gone for good.');
+  await screen.findByText(
+    '“Ice” is only on this phone. It will be gone for good.',
+  );
   await user.press(screen.getAllByRole('button', {name: 'Discard'}).at(-1)!);
 
   expect(await screen.findByText('All clear')).toBeVisible();
 });
 
 test('Edit opens the entry’s editor in the entry’s space', async () => {
-  const {services, user} = await openRefusedExpense({editRoute: {name: 'QuickActions'}});
+  const {services, user} = await openRefusedExpense({
+    editRoute: {name: 'QuickActions'},
+  });
 
   await user.press(screen.getByRole('button', {name: 'Edit'}));
 
@@ -71,7 +94,9 @@ test('Edit opens the entry’s editor in the entry’s space', async () => {
 test('a removed member can share the entry but not edit it', async () => {
   getDefaultUser().spaces.pop();
   server.resetHandlers();
-  const {services, user} = await openRefusedExpense({editRoute: {name: 'QuickActions'}});
+  const {services, user} = await openRefusedExpense({
+    editRoute: {name: 'QuickActions'},
+  });
 
   await user.press(screen.getByRole('button', {name: 'Share as text'}));
 
@@ -90,6 +115,8 @@ test('a late Undo says that the entry still counts', async () => {
 
   await openRefusedExpense({isUndone: true, isAttempted: true});
 
-  expect(screen.getByText(/^Undo didn’t go through, so this entry still counts/)).toBeVisible();
+  expect(
+    screen.getByText(/^Undo didn’t go through, so this entry still counts/),
+  ).toBeVisible();
   expect(screen.getByRole('button', {name: 'Got it'})).toBeVisible();
 });

@@ -152,6 +152,19 @@ describe('saving', () => {
   });
 });
 
+test('a backlog refetches Home once, after its last entry', async () => {
+  mockEndpoint('createEntry', dropConnection);
+  for (let count = 0; count < 5; count++) {
+    await app.submit(buildOperation());
+  }
+  const earlierCount = listRequests('getHome').length;
+  server.resetHandlers();
+
+  await app.waitUntilSent();
+
+  expect(listRequests('getHome')).toHaveLength(earlierCount + 1);
+});
+
 describe('retrying', () => {
   test('the delay doubles after each failure', async () => {
     const attemptTimesMs: number[] = [];
@@ -252,6 +265,7 @@ describe('counting once', () => {
     );
 
     app.setOnline(true);
+    app.refetchHome();
     await app.waitUntilSent();
 
     expect(app.cashHistory).toHaveLength(111);

@@ -1,3 +1,5 @@
+import {listTagsOfWrite} from '../../api/cacheTags';
+import {api} from '../../api/generated';
 import type {RequestError} from '../../api/requestError';
 import type {AppStore} from '../createStore';
 import {saveQueue} from '../persistence';
@@ -23,7 +25,7 @@ const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 /** A request that the server keeps failing on must not block the queue forever. */
 const MAX_INTERNAL_ERROR_COUNT = 8;
-export const MAX_UNSENT_COUNT = 1_000;
+const MAX_UNSENT_COUNT = 1_000;
 
 /** A Save whose editor is still open and waits for the server's answer. */
 interface Submission {
@@ -36,6 +38,8 @@ interface Submission {
 /** Sends the queue's operations one at a time, in order, until each is acknowledged or refused. */
 export class QueueSender {
   private readonly submissions = new Map<string, Submission>();
+  /** Refetched once when sending pauses, not after each of many operations. */
+  private readonly changedSpaceIds = new Set<string>();
   private isStarted = false;
   private isSending = false;
   private failureCount = 0;
@@ -188,7 +192,16 @@ export class QueueSender {
         (await this.attempt(operation.id));
     }
     this.isSending = false;
+    this.invalidateChangedSpaces();
     this.finishSubmissions();
+  }
+
+  private invalidateChangedSpaces(): void {
+    const tags = [...this.changedSpaceIds].flatMap(listTagsOfWrite);
+    this.changedSpaceIds.clear();
+    if (tags.length > 0) {
+      this.store.dispatch(api.util.invalidateTags(tags));
+    }
   }
 
   /** Resolves to false after a failure that has scheduled a retry. */
@@ -206,6 +219,9 @@ export class QueueSender {
     const result = await this.store.dispatch(
       sendOperation(operation, allowOverdraft),
     );
+    if (!('error' in result && isTransient(result.error))) {
+      this.changedSpaceIds.add(operation.spaceId);
+    }
     const isSuperseded =
       !this.isStarted ||
       credentials !== this.getCredentials() ||

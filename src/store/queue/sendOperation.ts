@@ -1,5 +1,6 @@
 import {isPlainObject} from '@reduxjs/toolkit';
 import {isRequestError, type RequestError} from '../../api/requestError';
+import {DEFERRED_INVALIDATION} from '../../api/cacheTags';
 import {api} from '../../api/generated';
 import type {AppThunk} from '../createStore';
 import type {OperationRequest, QueuedOperation} from './types';
@@ -24,12 +25,12 @@ function addToBody(args: unknown, options: object): object {
 function buildRequest(
   {id, isUndone, preview, request, savedAtMs, spaceId}: QueuedOperation,
   allowOverdraft: boolean,
-): {endpoint: OperationRequest['endpoint']; args: unknown} {
+): {endpoint: OperationRequest['endpoint']; args: object} {
   if (isUndone) {
     return {endpoint: 'undoEntry', args: {entryId: id, spaceId}};
   }
   if (!preview.entry) {
-    return request;
+    return {endpoint: request.endpoint, args: request.args as object};
   }
   const queuedForMs = Math.max(0, Date.now() - savedAtMs);
   return {
@@ -38,7 +39,7 @@ function buildRequest(
   };
 }
 
-/** Makes one attempt at the operation, or at its Undo. */
+/** Makes one attempt at the operation, or at its Undo. The caller invalidates the cache. */
 export function sendOperation(
   operation: QueuedOperation,
   allowOverdraft: boolean,
@@ -47,7 +48,9 @@ export function sendOperation(
     const {endpoint, args} = buildRequest(operation, allowOverdraft);
     // `OperationRequest` has already matched the arguments to the endpoint.
     const initiate = api.endpoints[endpoint].initiate as InitiateMutation;
-    const {data, error} = await dispatch(initiate(args, {track: false}));
+    const {data, error} = await dispatch(
+      initiate({...args, ...DEFERRED_INVALIDATION}, {track: false}),
+    );
     if (error === undefined) {
       return {response: data};
     }

@@ -1,8 +1,4 @@
-import {
-  useNavigation,
-  type NavigationProp,
-  type ParamListBase,
-} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -11,7 +7,7 @@ import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 
 export function FirstAccountCard(): ReactElement {
   const {t} = useTranslation('home');
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const navigation = useNavigation();
   const {canManage} = useCurrentSpace();
   const content = canManage
     ? {

@@ -1,8 +1,4 @@
-import {
-  useNavigation,
-  type NavigationProp,
-  type ParamListBase,
-} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -12,7 +8,7 @@ import {formatCentavos} from '../../../utils/money';
 
 export function OverdrawnBanner({account}: {account: Account}): ReactElement {
   const {t} = useTranslation('home');
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const navigation = useNavigation();
   return (
     <Banner
       tone="negative"

@@ -1,8 +1,4 @@
-import {
-  useNavigation,
-  type NavigationProp,
-  type ParamListBase,
-} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -20,7 +16,7 @@ import {describeCard, MonthCard} from './MonthCard';
 
 export function SummaryCards({summary}: {summary: HomeSummary}): ReactElement {
   const {t} = useTranslation('home');
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const navigation = useNavigation();
   const {bankAndEwalletCentavos, cashCentavos, incomeCentavos, month} = summary;
   const bankCaption =
     bankAndEwalletCentavos === null
