@@ -3,13 +3,16 @@ import {useForm, type UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
 
 import {getErrorMessage} from '../api/errors';
+import {i18n} from '../i18n/i18n';
 import {createTextSchema} from '../utils/schemas';
 import {useProfileEditor} from './useProfileEditor';
 
 const MAX_NICKNAME_LENGTH = 30;
 
 const nicknameSchema = z.object({
-  nickname: createTextSchema(MAX_NICKNAME_LENGTH),
+  nickname: createTextSchema(MAX_NICKNAME_LENGTH, () =>
+    i18n.t('profile:nicknameRequired'),
+  ),
 });
 
 export interface NicknameForm {

@@ -1,14 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/atoms/Button';
 import {Column} from '../../components/atoms/Column';
 import {FieldError} from '../../components/atoms/FieldError';
-import {IconTile} from '../../components/atoms/IconTile';
+import {HeroCard} from '../../components/atoms/HeroCard';
+import {Icon} from '../../components/atoms/Icon';
 import {Row} from '../../components/atoms/Row';
 import {Text} from '../../components/atoms/Text';
 import {Banner} from '../../components/molecules/Banner';
 import {StackScreen} from '../../components/templates/StackScreen';
+import {spacing} from '../../constants/dimensions';
 import type {RootScreenProps} from '../../navigation/rootStack';
 import {CodeInput} from './partials/CodeInput';
 import {useSignInCodeScreen} from './useSignInCodeScreen';
@@ -20,15 +23,23 @@ export function SignInCodeScreen({
   const model = useSignInCodeScreen(route.params);
   const seconds = model.secondsUntilResend;
   const needsNewCode = model.codeStatus === 'unusable';
-  const resendButton = (
-    <Button
-      variant={needsNewCode ? 'primary' : 'text'}
-      label={seconds > 0 ? t('code.resendIn', {seconds}) : t('code.resend')}
-      disabled={seconds > 0}
-      loading={model.isSending}
-      onPress={model.resend}
-    />
-  );
+  const resendButton =
+    seconds > 0 ? (
+      <Text
+        variant="control"
+        color="textMuted"
+        align="center"
+        style={styles.countdown}>
+        {t('code.resendIn', {seconds})}
+      </Text>
+    ) : (
+      <Button
+        variant={needsNewCode ? 'primary' : 'text'}
+        label={t('code.resend')}
+        loading={model.isSending}
+        onPress={model.resend}
+      />
+    );
   return (
     <StackScreen
       title={t('code.title')}
@@ -44,13 +55,15 @@ export function SignInCodeScreen({
         )
       }>
       <Column gap="lg">
-        <Row gap="md">
-          <IconTile icon="email-outline" tone="selected" size={56} />
-          <Column fill gap="xxs">
-            <Text color="textMuted">{t('code.sentTo')}</Text>
-            <Text variant="button">{route.params.email}</Text>
-          </Column>
-        </Row>
+        <HeroCard gap="xs">
+          <Row gap="sm">
+            <Icon name="email-outline" color="accent" />
+            <Text fill color="textMuted">
+              {t('code.sentTo')}
+            </Text>
+          </Row>
+          <Text variant="button">{route.params.email}</Text>
+        </HeroCard>
         <Column gap="sm">
           <CodeInput
             code={model.code}
@@ -70,3 +83,5 @@ export function SignInCodeScreen({
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({countdown: {paddingVertical: spacing.md}});

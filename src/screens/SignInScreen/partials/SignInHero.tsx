@@ -4,7 +4,6 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {Chip} from '../../../components/atoms/Chip';
 import {Column} from '../../../components/atoms/Column';
-import {Icon} from '../../../components/atoms/Icon';
 import {Row} from '../../../components/atoms/Row';
 import {Text} from '../../../components/atoms/Text';
 import {radii, sizes, spacing} from '../../../constants/dimensions';
@@ -31,7 +30,13 @@ export function SignInHero({onToggleLanguage}: SignInHeroProps): ReactElement {
             align="center"
             justify="center"
             style={[styles.logo, {backgroundColor: colors.accent}]}>
-            <Icon name="currency-php" size={28} color="onAccent" />
+            <Text
+              aria-hidden
+              allowFontScaling={false}
+              variant="title"
+              color="onAccent">
+              ₱
+            </Text>
           </Column>
           <Text fill variant="title">
             {t('appName')}
