@@ -4,6 +4,7 @@ import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {palettes} from '../../constants/colors';
 import {radii, sizes, spacing} from '../../constants/dimensions';
 import {useConfirmDiscard} from '../../hooks/useConfirmDiscard';
 import {LayerContext, useTheme} from '../../hooks/useTheme';
@@ -49,7 +50,8 @@ export function Sheet({
   isConfirmation = false,
 }: SheetProps): ReactElement | null {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  // A sheet keeps its own colors, also when a hero card renders it.
+  const colors = palettes[useTheme().scheme].surface;
   const insets = useSafeAreaInsets();
   const {height: windowHeight} = useWindowDimensions();
   const confirmDiscard = useConfirmDiscard();
