@@ -2,6 +2,8 @@ import {
   api,
   type GetAccountHistoryApiArg,
   type GetAccountHistoryApiResponse,
+  type ListActivityApiArg,
+  type ListActivityApiResponse,
   type ListEntriesApiArg,
   type ListEntriesApiResponse,
 } from './generated';
@@ -14,30 +16,44 @@ const infiniteQueryOptions = {
 };
 
 /** Endless-scroll forms of the list endpoints, which the generator cannot declare. */
-export const {useEntryPagesInfiniteQuery, useAccountHistoryPagesInfiniteQuery} =
-  api.injectEndpoints({
-    endpoints: build => ({
-      entryPages: build.infiniteQuery<
-        ListEntriesApiResponse,
-        Omit<ListEntriesApiArg, 'cursor'>,
-        Cursor
-      >({
-        infiniteQueryOptions,
-        query: ({queryArg: {spaceId, ...filters}, pageParam}) => ({
-          url: `/spaces/${spaceId}/entries`,
-          params: {...filters, cursor: pageParam},
-        }),
-      }),
-      accountHistoryPages: build.infiniteQuery<
-        GetAccountHistoryApiResponse,
-        Omit<GetAccountHistoryApiArg, 'cursor'>,
-        Cursor
-      >({
-        infiniteQueryOptions,
-        query: ({queryArg: {spaceId, accountId}, pageParam}) => ({
-          url: `/spaces/${spaceId}/accounts/${accountId}/history`,
-          params: {cursor: pageParam},
-        }),
+export const {
+  useActivityPagesInfiniteQuery,
+  useEntryPagesInfiniteQuery,
+  useAccountHistoryPagesInfiniteQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    activityPages: build.infiniteQuery<
+      ListActivityApiResponse,
+      Omit<ListActivityApiArg, 'cursor'>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {spaceId}, pageParam}) => ({
+        url: `/spaces/${spaceId}/activity`,
+        params: {cursor: pageParam},
       }),
     }),
-  });
+    entryPages: build.infiniteQuery<
+      ListEntriesApiResponse,
+      Omit<ListEntriesApiArg, 'cursor'>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {spaceId, ...filters}, pageParam}) => ({
+        url: `/spaces/${spaceId}/entries`,
+        params: {...filters, cursor: pageParam},
+      }),
+    }),
+    accountHistoryPages: build.infiniteQuery<
+      GetAccountHistoryApiResponse,
+      Omit<GetAccountHistoryApiArg, 'cursor'>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {spaceId, accountId}, pageParam}) => ({
+        url: `/spaces/${spaceId}/accounts/${accountId}/history`,
+        params: {cursor: pageParam},
+      }),
+    }),
+  }),
+});

@@ -3,6 +3,7 @@ import enCategories from './locales/en/categories.json';
 import enCommon from './locales/en/common.json';
 import enEntryRow from './locales/en/entryRow.json';
 import enErrors from './locales/en/errors.json';
+import enGroups from './locales/en/groups.json';
 import enHistory from './locales/en/history.json';
 import enHome from './locales/en/home.json';
 import enLoans from './locales/en/loans.json';
@@ -18,6 +19,7 @@ import filCategories from './locales/fil/categories.json';
 import filCommon from './locales/fil/common.json';
 import filEntryRow from './locales/fil/entryRow.json';
 import filErrors from './locales/fil/errors.json';
+import filGroups from './locales/fil/groups.json';
 import filHistory from './locales/fil/history.json';
 import filHome from './locales/fil/home.json';
 import filLoans from './locales/fil/loans.json';
@@ -37,6 +39,7 @@ export const resources = {
     common: enCommon,
     entryRow: enEntryRow,
     errors: enErrors,
+    groups: enGroups,
     history: enHistory,
     home: enHome,
     loans: enLoans,
@@ -54,6 +57,7 @@ export const resources = {
     common: filCommon,
     entryRow: filEntryRow,
     errors: filErrors,
+    groups: filGroups,
     history: filHistory,
     home: filHome,
     loans: filLoans,

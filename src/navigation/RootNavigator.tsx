@@ -11,6 +11,7 @@ import {useTheme} from '../hooks/useTheme';
 import {SessionLoadingScreen} from '../screens/SessionLoadingScreen/SessionLoadingScreen';
 import {accountScreens} from './accountScreens';
 import {categoryScreens} from './categoryScreens';
+import {groupScreens, inviteLinkScreen} from './groupScreens';
 import {historyScreens} from './historyScreens';
 import {homeScreens} from './homeScreens';
 import {linking} from './linking';
@@ -18,12 +19,14 @@ import {profileScreens} from './profileScreens';
 import {navigationRef, RootStack} from './rootStack';
 import {profileSetupScreen, signInScreens} from './signInScreens';
 import {TabNavigator} from './TabNavigator';
+import {useEndedMembershipCount} from './useEndedMembershipCount';
 
 const signedInScreens = (
   <>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
     {accountScreens}
     {categoryScreens}
+    {groupScreens}
     {historyScreens}
     {homeScreens}
     {profileScreens}
@@ -50,6 +53,7 @@ function buildNavigationTheme(colors: Colors, isDark: boolean): Theme {
 export function RootNavigator(): ReactElement {
   const {colors, scheme} = useTheme();
   const {status} = useSession();
+  const endedMembershipCount = useEndedMembershipCount();
   if (status === 'restoring') {
     return <SessionLoadingScreen />;
   }
@@ -60,7 +64,11 @@ export function RootNavigator(): ReactElement {
       documentTitle={{enabled: false}}
       theme={buildNavigationTheme(colors, scheme === 'dark')}>
       <RootStack.Navigator screenOptions={{headerShown: false}}>
-        {screensBySessionStatus[status]}
+        {/* A new key closes every screen: a form left open would save into Personal. */}
+        <RootStack.Group navigationKey={String(endedMembershipCount)}>
+          {screensBySessionStatus[status]}
+        </RootStack.Group>
+        {inviteLinkScreen}
       </RootStack.Navigator>
     </NavigationContainer>
   );

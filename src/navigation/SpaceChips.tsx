@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -9,6 +10,7 @@ import {getSpaceIcon, getSpaceName} from '../utils/spaces';
 
 export function SpaceChips(): ReactElement {
   const {t} = useTranslation('navigation');
+  const navigation = useNavigation();
   const {spaces, selectSpace} = useSpaces();
   const {spaceId} = useCurrentSpace();
   return (
@@ -22,6 +24,16 @@ export function SpaceChips(): ReactElement {
           onPress={() => selectSpace(space.id)}
         />
       ))}
+      <Chip
+        label={t('spaces.newGroup')}
+        icon="plus"
+        onPress={() => navigation.navigate('NewGroup')}
+      />
+      <Chip
+        label={t('spaces.join')}
+        icon="qrcode-scan"
+        onPress={() => navigation.navigate('Join')}
+      />
     </ChipRow>
   );
 }

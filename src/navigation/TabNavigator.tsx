@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import type {TabParamList} from './rootStack';
 import {TabBar} from './TabBar';
 import {tabs} from './tabs';
+import {usePendingInvite} from './usePendingInvite';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -15,6 +16,7 @@ function renderTabBar({state}: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  usePendingInvite();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {tabs.map(({name, component}) => (

@@ -4,5 +4,5 @@ import type {RootStackParamList} from './rootStack';
 
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['kaha://'],
-  config: {initialRouteName: 'Tabs', screens: {}},
+  config: {initialRouteName: 'Tabs', screens: {InviteLink: 'join/:token'}},
 };

@@ -22,6 +22,12 @@ export interface MenuItem {
 export const menuItems: MenuItem[] = [
   {labelKey: 'accounts', icon: 'wallet-outline', route: 'Accounts'},
   {labelKey: 'entries', icon: 'format-list-bulleted', route: 'Entries'},
+  {
+    labelKey: 'members',
+    icon: 'account-multiple-outline',
+    route: 'Members',
+    isAvailable: ({isGroup}) => isGroup,
+  },
   {labelKey: 'categories', icon: 'shape-outline', route: 'Categories'},
   {
     labelKey: 'quickActions',

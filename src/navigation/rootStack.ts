@@ -10,6 +10,7 @@ import {
 
 import type {AccountParamList} from './accountScreens';
 import type {CategoryParamList} from './categoryScreens';
+import type {GroupParamList} from './groupScreens';
 import type {HistoryParamList} from './historyScreens';
 import type {HomeParamList} from './homeScreens';
 import type {ProfileParamList} from './profileScreens';
@@ -31,6 +32,7 @@ type MainParamList = {
 export type RootStackParamList = MainParamList &
   AccountParamList &
   CategoryParamList &
+  GroupParamList &
   HistoryParamList &
   HomeParamList &
   ProfileParamList &

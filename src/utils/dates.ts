@@ -140,3 +140,8 @@ export function formatMonth(
 export function formatInstant(instant: string): string {
   return parseLocalized(instant).format('MMM D, YYYY, h:mm A');
 }
+
+/** Formats an RFC 3339 instant in the phone's zone: "2:05 PM". */
+export function formatTime(instant: string): string {
+  return parseLocalized(instant).format('h:mm A');
+}

@@ -7,11 +7,12 @@ import {
   type EndpointName,
   type Resolver,
 } from './endpoint';
+import {groupHandlers} from './handlers/groups';
 import {identityHandlers} from './handlers/identity';
 import {ledgerHandlers} from './handlers/ledger';
 
 /** The in-memory server. It stores and returns records; the real server's tests cover the rules. */
-export const server = setupServer(...identityHandlers, ...ledgerHandlers);
+export const server = setupServer(...groupHandlers, ...identityHandlers, ...ledgerHandlers);
 
 /** Replaces the endpoint's handler until the end of the test. */
 export function mockEndpoint<Name extends EndpointName>(

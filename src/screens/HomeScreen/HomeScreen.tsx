@@ -2,8 +2,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {QueryState} from '../../components/organisms/QueryState';
+import {useCurrentSpace} from '../../hooks/useCurrentSpace';
+import {InvitationBanners} from '../../navigation/InvitationBanners';
 import {TabScreen} from '../../navigation/TabScreen';
 import {FirstAccountCard} from './partials/FirstAccountCard';
+import {GroupChecklist} from './partials/GroupChecklist';
 import {HomeSkeleton} from './partials/HomeSkeleton';
 import {LatestEntries} from './partials/LatestEntries';
 import {NeedsAttentionBanner} from './partials/NeedsAttentionBanner';
@@ -15,9 +18,12 @@ import {useHomeScreen} from './useHomeScreen';
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation('home');
   const {nickname, query, quickActions, refresh} = useHomeScreen();
+  const {isGroup, canManage} = useCurrentSpace();
+  const hasChecklist = isGroup && canManage;
   return (
     <TabScreen title={t('greeting', {nickname})} onRefresh={refresh}>
       <NeedsAttentionBanner />
+      <InvitationBanners />
       <QueryState query={query} skeleton={<HomeSkeleton />}>
         {summary => (
           <>
@@ -27,9 +33,14 @@ export function HomeScreen(): ReactElement {
             ))}
             {summary.hasAccount ? (
               <QuickActionRow quickActions={quickActions} />
-            ) : (
-              <FirstAccountCard />
-            )}
+            ) : null}
+            {hasChecklist ? (
+              <GroupChecklist
+                hasAccount={summary.hasAccount}
+                entryCount={summary.latestEntries.length}
+              />
+            ) : null}
+            {summary.hasAccount || hasChecklist ? null : <FirstAccountCard />}
             {summary.hasAccount || summary.latestEntries.length > 0 ? (
               <LatestEntries entries={summary.latestEntries} />
             ) : null}

@@ -6,12 +6,15 @@ import {ListRow} from '../../components/molecules/ListRow';
 import {ProfileCard} from '../../components/organisms/ProfileCard';
 import {TimeZoneField} from '../../components/organisms/TimeZoneField';
 import {StackScreen} from '../../components/templates/StackScreen';
+import type {RootScreenProps} from '../../navigation/rootStack';
 import {DeviceSettings} from './partials/DeviceSettings';
 import {NicknameRow} from './partials/NicknameRow';
 import {useProfileScreen} from './useProfileScreen';
 
-export function ProfileScreen(): ReactElement {
-  const {t} = useTranslation('profile');
+export function ProfileScreen({
+  navigation,
+}: RootScreenProps<'Profile'>): ReactElement {
+  const {t} = useTranslation(['profile', 'groups']);
   const {user, editor, ...model} = useProfileScreen();
   const nickname = user.nickname ?? '';
   return (
@@ -42,6 +45,13 @@ export function ProfileScreen(): ReactElement {
           hasChevron={false}
           disabled={model.isSigningOut}
           onPress={model.confirmSignOut}
+        />
+        <ListRow
+          icon="delete-outline"
+          iconTone="negative"
+          titleColor="negative"
+          title={t('groups:deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListCard>
     </StackScreen>

@@ -1,0 +1,76 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {
+  useLeaveGroupMutation,
+  useListInvitesQuery,
+  useListJoinRequestsQuery,
+  useListPeopleQuery,
+  useRevokeInviteMutation,
+  type Invite,
+  type JoinRequest,
+  type Person,
+} from '../../api/generated';
+import type {QueryResult} from '../../components/organisms/QueryState';
+import {useCurrentSpace} from '../../hooks/useCurrentSpace';
+import {useConfirmedRequest} from './useConfirmedRequest';
+
+// A manager who is showing the QR code expects the request to appear by itself.
+const JOIN_REQUEST_POLL_INTERVAL_MS = 5_000;
+
+interface MembersModel {
+  peopleQuery: QueryResult<Person[]>;
+  /** Undefined while loading, and for a member who is not a manager. */
+  invites: Invite[] | undefined;
+  joinRequests: JoinRequest[];
+  refresh: () => Promise<unknown>;
+  revokeInvite: (invite: Invite) => void;
+  leaveGroup: () => void;
+}
+
+export function useMembersScreen(): MembersModel {
+  const {t} = useTranslation('groups');
+  const {space, spaceId, canManage} = useCurrentSpace();
+  const isFocused = useIsFocused();
+  const sendConfirmed = useConfirmedRequest();
+  const peopleQuery = useListPeopleQuery({spaceId});
+  const invitesQuery = useListInvitesQuery({spaceId}, {skip: !canManage});
+  const requestsQuery = useListJoinRequestsQuery(
+    {spaceId},
+    {
+      skip: !canManage,
+      pollingInterval: isFocused ? JOIN_REQUEST_POLL_INTERVAL_MS : 0,
+      skipPollingIfUnfocused: true,
+    },
+  );
+  const [revokeInvite] = useRevokeInviteMutation();
+  const [leaveGroup] = useLeaveGroupMutation();
+  const activeQueries = canManage
+    ? [peopleQuery, invitesQuery, requestsQuery]
+    : [peopleQuery];
+
+  return {
+    peopleQuery,
+    invites: invitesQuery.currentData,
+    joinRequests: requestsQuery.currentData ?? [],
+    refresh: () => Promise.all(activeQueries.map(query => query.refetch())),
+    revokeInvite: ({id}) =>
+      sendConfirmed(
+        {
+          title: t('invites.revokeTitle'),
+          message: t('invites.revokeMessage'),
+          confirmLabel: t('invites.revoke'),
+        },
+        () => revokeInvite({spaceId, inviteId: id}),
+      ),
+    leaveGroup: () =>
+      sendConfirmed(
+        {
+          title: t('members.leaveTitle', {name: space.name}),
+          message: t('members.leaveMessage'),
+          confirmLabel: t('members.leave'),
+        },
+        () => leaveGroup({spaceId}),
+      ),
+  };
+}

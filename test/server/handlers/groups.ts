@@ -1,0 +1,11 @@
+import {handle} from '../endpoint';
+
+export const groupHandlers = [
+  handle('listInvitations', () => ({invitations: [], joinRequests: []})),
+
+  handle('listInvites', () => []),
+
+  handle('listJoinRequests', () => []),
+
+  handle('listTimeZones', () => []),
+];
