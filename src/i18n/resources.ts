@@ -1,6 +1,7 @@
 import enAccounts from './locales/en/accounts.json';
 import enCategories from './locales/en/categories.json';
 import enCommon from './locales/en/common.json';
+import enEntryEditor from './locales/en/entryEditor.json';
 import enEntryRow from './locales/en/entryRow.json';
 import enErrors from './locales/en/errors.json';
 import enGroups from './locales/en/groups.json';
@@ -17,6 +18,7 @@ import enValidation from './locales/en/validation.json';
 import filAccounts from './locales/fil/accounts.json';
 import filCategories from './locales/fil/categories.json';
 import filCommon from './locales/fil/common.json';
+import filEntryEditor from './locales/fil/entryEditor.json';
 import filEntryRow from './locales/fil/entryRow.json';
 import filErrors from './locales/fil/errors.json';
 import filGroups from './locales/fil/groups.json';
@@ -37,6 +39,7 @@ export const resources = {
     accounts: enAccounts,
     categories: enCategories,
     common: enCommon,
+    entryEditor: enEntryEditor,
     entryRow: enEntryRow,
     errors: enErrors,
     groups: enGroups,
@@ -55,6 +58,7 @@ export const resources = {
     accounts: filAccounts,
     categories: filCategories,
     common: filCommon,
+    entryEditor: filEntryEditor,
     entryRow: filEntryRow,
     errors: filErrors,
     groups: filGroups,

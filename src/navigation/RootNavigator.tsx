@@ -12,6 +12,7 @@ import {SessionLoadingScreen} from '../screens/SessionLoadingScreen/SessionLoadi
 import {accountScreens} from './accountScreens';
 import {categoryScreens} from './categoryScreens';
 import {groupScreens, inviteLinkScreen} from './groupScreens';
+import {entryScreens} from './entryScreens';
 import {historyScreens} from './historyScreens';
 import {homeScreens} from './homeScreens';
 import {linking} from './linking';
@@ -27,6 +28,7 @@ const signedInScreens = (
     {accountScreens}
     {categoryScreens}
     {groupScreens}
+    {entryScreens}
     {historyScreens}
     {homeScreens}
     {profileScreens}

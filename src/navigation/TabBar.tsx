@@ -47,14 +47,14 @@ function TabButton({tab, isActive}: TabButtonProps): ReactElement {
 
 interface TabBarProps {
   activeIndex: number;
-  onAddPress?: () => void;
 }
 
-export function TabBar({activeIndex, onAddPress}: TabBarProps): ReactElement {
+export function TabBar({activeIndex}: TabBarProps): ReactElement {
   const {t} = useTranslation('navigation');
   const {colors} = useTheme();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const hasAddButton = useCurrentSpace().canAdd && onAddPress !== undefined;
+  const hasAddButton = useCurrentSpace().canAdd;
   const buttons = tabs.map((tab, index) => (
     <TabButton key={tab.name} tab={tab} isActive={index === activeIndex} />
   ));
@@ -82,7 +82,7 @@ export function TabBar({activeIndex, onAddPress}: TabBarProps): ReactElement {
         <View style={[styles.ring, {backgroundColor: colors.background}]}>
           <Touchable
             aria-label={t('newEntry')}
-            onPress={onAddPress}
+            onPress={() => navigation.navigate('EntryEditor')}
             style={[styles.addButton, {backgroundColor: colors.accent}]}>
             <Icon name="plus" size={30} color="onAccent" />
           </Touchable>

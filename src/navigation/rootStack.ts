@@ -11,6 +11,7 @@ import {
 import type {AccountParamList} from './accountScreens';
 import type {CategoryParamList} from './categoryScreens';
 import type {GroupParamList} from './groupScreens';
+import type {EntryParamList} from './entryScreens';
 import type {HistoryParamList} from './historyScreens';
 import type {HomeParamList} from './homeScreens';
 import type {ProfileParamList} from './profileScreens';
@@ -33,6 +34,7 @@ export type RootStackParamList = MainParamList &
   AccountParamList &
   CategoryParamList &
   GroupParamList &
+  EntryParamList &
   HistoryParamList &
   HomeParamList &
   ProfileParamList &

@@ -18,7 +18,19 @@ export interface QuickActionDefinition {
   isAvailable?: (currentSpace: CurrentSpace) => boolean;
 }
 
-const QUICK_ACTIONS: QuickActionDefinition[] = [];
+const QUICK_ACTIONS: QuickActionDefinition[] = [
+  {action: 'sale', route: {name: 'EntryEditor', params: {type: 'sale'}}},
+  {action: 'expense', route: {name: 'EntryEditor', params: {type: 'expense'}}},
+  {
+    action: 'transfer',
+    route: {name: 'EntryEditor', params: {type: 'transfer'}},
+  },
+  {action: 'bill', route: {name: 'EntryEditor', params: {type: 'bill'}}},
+  {
+    action: 'receivable',
+    route: {name: 'EntryEditor', params: {type: 'receivable'}},
+  },
+];
 
 export function listAvailableQuickActions(
   currentSpace: CurrentSpace,

@@ -1,0 +1,30 @@
+import {EntryEditorScreen} from '../screens/EntryEditorScreen/EntryEditorScreen';
+import type {
+  EditorType,
+  EntryFormValues,
+} from '../screens/EntryEditorScreen/entryForm';
+import {formScreenOptions, RootStack} from './rootStack';
+
+export interface EntryEditorParams {
+  /** Defaults to a sale in a business and an expense elsewhere. */
+  type?: EditorType;
+  /** Limits the type chips, as a Fix Funds sub-entry does. */
+  typeChoices?: EditorType[];
+  prefill?: Partial<EntryFormValues>;
+  /** The id of the refused entry that the form corrects. */
+  postingId?: string;
+}
+
+export type EntryParamList = {
+  EntryEditor: EntryEditorParams | undefined;
+};
+
+export const entryScreens = (
+  <RootStack.Group>
+    <RootStack.Screen
+      name="EntryEditor"
+      component={EntryEditorScreen}
+      options={formScreenOptions}
+    />
+  </RootStack.Group>
+);
