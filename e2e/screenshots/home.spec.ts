@@ -117,7 +117,7 @@ test('Home while loading and after a failure', async ({
   });
 
   failRequests();
-  await expect(page.getByText(t('loadFailed'))).toBeVisible();
+  await expect(page.getByText(t('common:loadFailed'))).toBeVisible();
   await capture('home-error');
 });
 

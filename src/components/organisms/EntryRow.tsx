@@ -22,6 +22,7 @@ import {ListRow} from '../molecules/ListRow';
 import {showSnackbar} from './Snackbar';
 
 const AVATAR_SIZE = 18;
+const NO_BREAK_SPACE = '\u00a0';
 
 export interface EntryRowProps {
   entry: ListedEntry;
@@ -55,7 +56,8 @@ export function EntryRow({
   const subtitle = [
     showsAuthor ? author.name : entry.counterparty,
     describeMovement(entry),
-    showsDate && formatRelativeDate(entry.date, today),
+    showsDate &&
+      formatRelativeDate(entry.date, today).replaceAll(' ', NO_BREAK_SPACE),
   ]
     .filter(Boolean)
     .join(' · ');

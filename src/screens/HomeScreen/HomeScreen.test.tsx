@@ -58,7 +58,7 @@ test('the three cards show cash, sales and spending with their second lines', as
     await findButton('Cash on hand, ₱18,420.50, Bank and e-wallets ₱4,180.00'),
   ).toBeVisible();
   expect(
-    await findButton('Sales this month, ₱3,250.00, Other income ₱500.00'),
+    await findButton('Sales this month, ₱3,250.00, Income ₱500.00'),
   ).toBeVisible();
   expect(await findButton('Spending this month, ₱1,000.00')).toBeVisible();
 });
@@ -118,8 +118,8 @@ test('an account below zero has a warning, and a credit card has none', async ()
 
   await renderApp({space});
 
-  expect(await screen.findByText(/is below zero/)).toHaveTextContent(
-    'Cash is below zero at −₱600.00. Its balance needs correcting.',
+  expect(await screen.findByText(/below zero/)).toHaveTextContent(
+    'Cash is ₱600.00 below zero. Its balance needs correcting.',
   );
 });
 

@@ -14,7 +14,7 @@ export function OverdrawnBanner({account}: {account: Account}): ReactElement {
       tone="negative"
       message={t('overdrawn', {
         name: account.name,
-        amount: formatCentavos(account.balanceCentavos),
+        amount: formatCentavos(-account.balanceCentavos),
       })}
       onPress={() =>
         navigation.navigate('AccountDetail', {accountId: account.id})
