@@ -105,6 +105,15 @@ async fn a_missing_field_is_named(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn an_invalid_query_parameter_is_named(pool: PgPool) {
+    let space = TestApp::new(pool).create_personal_space().await;
+
+    let response = space.manager.get(&space.path("/entries?from=soon")).await;
+
+    response.assert_invalid_field("from");
+}
+
+#[sqlx::test]
 async fn a_body_over_64_kib_is_413(pool: PgPool) {
     let ana = TestApp::new(pool).create_user("Ana").await;
 
