@@ -2,6 +2,8 @@ import {AccountDetailScreen} from '../screens/AccountDetailScreen/AccountDetailS
 import {AccountEditorScreen} from '../screens/AccountEditorScreen/AccountEditorScreen';
 import type {AccountFormValues} from '../screens/AccountEditorScreen/schema';
 import {AccountsScreen} from '../screens/AccountsScreen/AccountsScreen';
+import {CorrectBalanceScreen} from '../screens/CorrectBalanceScreen/CorrectBalanceScreen';
+import type {CorrectionFormValues} from '../screens/CorrectBalanceScreen/useCorrectBalanceScreen';
 import {formScreenOptions, RootStack} from './rootStack';
 
 export type AccountParamList = {
@@ -10,6 +12,11 @@ export type AccountParamList = {
   /** `accountId` is the client id of a refused account, from Needs attention. */
   AccountEditor:
     (Partial<AccountFormValues> & {accountId?: string}) | undefined;
+  CorrectBalance: {
+    accountId: string;
+    postingId?: string;
+    prefill?: CorrectionFormValues;
+  };
 };
 
 export const accountScreens = (
@@ -19,6 +26,11 @@ export const accountScreens = (
     <RootStack.Screen
       name="AccountEditor"
       component={AccountEditorScreen}
+      options={formScreenOptions}
+    />
+    <RootStack.Screen
+      name="CorrectBalance"
+      component={CorrectBalanceScreen}
       options={formScreenOptions}
     />
   </RootStack.Group>

@@ -24,9 +24,10 @@ import {useEntriesScreen} from './useEntriesScreen';
 
 export function EntriesScreen({
   route,
+  navigation,
 }: RootScreenProps<'Entries'>): ReactElement {
   const {t} = useTranslation(['history', 'common']);
-  const {today, isGroup} = useCurrentSpace();
+  const {today, isGroup, canAdd} = useCurrentSpace();
   const model = useEntriesScreen(route.params ?? {});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const activeFilters = listActiveFilters(model.filters, model.choices, today);
@@ -63,6 +64,14 @@ export function EntriesScreen({
         icon="format-list-bulleted"
         title={t('empty.title')}
         message={t('empty.message')}
+        action={
+          canAdd
+            ? {
+                label: t('empty.action'),
+                onPress: () => navigation.navigate('EntryEditor'),
+              }
+            : undefined
+        }
       />
     );
 

@@ -11,11 +11,13 @@ import {
   type CalendarDate,
 } from '../../utils/dates';
 import {parseAmountOrZero} from '../../utils/parseAmount';
+import {normalizeSearchText} from '../../utils/searchText';
 
 export interface EntryFilters {
   types?: EntryType[];
   accountId?: string;
   categoryId?: string;
+  isUncategorized?: boolean;
   authorId?: string;
   from?: CalendarDate;
   to?: CalendarDate;
@@ -93,19 +95,12 @@ export function toQueryParams(
   };
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 function matchesSearch(entry: EntrySummary, search: string): boolean {
-  const term = normalizeText(search);
+  const term = normalizeSearchText(search);
   return (
     entry.amountCentavos === parseAmountOrZero(search) ||
     [entry.note, entry.counterparty ?? ''].some(text =>
-      normalizeText(text).includes(term),
+      normalizeSearchText(text).includes(term),
     )
   );
 }
@@ -113,13 +108,22 @@ function matchesSearch(entry: EntrySummary, search: string): boolean {
 /** The server's filter, for the pending entries that it does not have yet. */
 export function matchesFilters(
   entry: EntrySummary,
-  {types, accountId, categoryId, authorId, from, to}: EntryFilters,
+  {
+    types,
+    accountId,
+    categoryId,
+    isUncategorized,
+    authorId,
+    from,
+    to,
+  }: EntryFilters,
   search: string,
 ): boolean {
   return (
     (!types?.length || types.includes(entry.type)) &&
     (!accountId || entry.lines.some(line => line.account?.id === accountId)) &&
     (!categoryId || entry.category?.id === categoryId) &&
+    (!isUncategorized || entry.category === null) &&
     (!authorId || entry.author.id === authorId) &&
     (!from || entry.date >= from) &&
     (!to || entry.date <= to) &&

@@ -90,6 +90,13 @@ export function listActiveFilters(
       });
     }
   }
+  if (filters.isUncategorized) {
+    activeFilters.push({
+      key: 'isUncategorized',
+      label: i18n.t('history:filters.isUncategorized'),
+      remainingFilters: {...filters, isUncategorized: undefined},
+    });
+  }
   for (const type of filters.types ?? []) {
     activeFilters.push({
       key: type,

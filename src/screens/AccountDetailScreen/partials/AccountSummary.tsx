@@ -1,7 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Account} from '../../../api/generated';
+import {Button} from '../../../components/atoms/Button';
 import {HeroCard} from '../../../components/atoms/HeroCard';
 import {Banner} from '../../../components/molecules/Banner';
 import {Stat} from '../../../components/molecules/Stat';
@@ -20,7 +22,8 @@ export function AccountSummary({
   isPending,
 }: AccountSummaryProps): ReactElement {
   const {t} = useTranslation('accounts');
-  const {today} = useCurrentSpace();
+  const navigation = useNavigation();
+  const {today, canManage} = useCurrentSpace();
   const {state, centavos} = getDisplayedBalance(account);
   return (
     <>
@@ -46,6 +49,16 @@ export function AccountSummary({
       ) : null}
       {account.isArchived ? (
         <Banner icon="archive-outline" message={t('notices.archived')} />
+      ) : null}
+      {canManage && !account.isArchived ? (
+        <Button
+          variant={state === 'overdrawn' ? 'primary' : 'secondary'}
+          icon="scale-balance"
+          label={t('correction.title')}
+          onPress={() =>
+            navigation.navigate('CorrectBalance', {accountId: account.id})
+          }
+        />
       ) : null}
     </>
   );

@@ -45,7 +45,11 @@ export function FilterSheet({
   const selectedPeriod = findPeriod(filters, today);
 
   function updateFilters(changes: EntryFilters): void {
-    onChange({...filters, ...changes});
+    // No entry has both a category and none.
+    const isUncategorized = changes.categoryId
+      ? undefined
+      : filters.isUncategorized;
+    onChange({...filters, isUncategorized, ...changes});
   }
 
   function renderChoice(
