@@ -9,6 +9,7 @@ use crate::{
     error::{ApiError, ApiResult},
     extract::{Json, Query},
     membership::{CanManage, Member, Role},
+    money::Centavos,
     person_summary::{PersonSummary, load_person_summaries},
     state::AppState,
 };
@@ -54,7 +55,7 @@ pub struct ActivityEvent {
 pub struct ActivityEntry {
     id: Uuid,
     note: String,
-    amount_centavos: i64,
+    amount_centavos: Centavos,
 }
 
 /// List a group's activity, newest first
@@ -75,7 +76,7 @@ pub async fn list_activity(
         r#"SELECT log.occurred_at AS "occurred_at!", log.sequence AS "sequence!",
                   log.kind AS "kind!: ActivityKind", log.actor_id AS "actor_id!", log.person_id,
                   log.role AS "role: Role", log.entry_id, entries.note AS "note?",
-                  entries.amount_centavos AS "amount_centavos?"
+                  entries.amount_centavos AS "amount_centavos?: Centavos"
            FROM (
                SELECT * FROM activity_log
                WHERE space_id = $1

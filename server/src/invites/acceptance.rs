@@ -14,9 +14,10 @@ use crate::{
     auth::session::CurrentUser,
     error::{ApiError, ApiResult},
     extract::{Json, Path},
+    ledger::begin_locked,
     members::{
         lifecycle::{NewMember, start_membership},
-        store::{find_active_person_id, lock_space},
+        store::find_active_person_id,
     },
     state::AppState,
     users::store::{load_user, lock_user},
@@ -87,18 +88,17 @@ pub(super) async fn redeem_invite(
     key: InviteKey<'_>,
 ) -> ApiResult<Acceptance> {
     let now = state.clock.now();
-    let mut transaction = state.pool.begin().await?;
-    // Account deletion also locks the user before any space.
-    lock_user(&mut *transaction, user.id).await?;
-    let profile = load_user(&mut *transaction, user.id).await?;
+    let profile = load_user(&state.pool, user.id).await?;
     if profile.nickname.is_none() {
         return Err(ApiError::NicknameRequired);
     }
 
     // The first read finds the space. Only a read under its lock shows whether the invite is open.
-    let unlocked_invite = find_invite(&mut *transaction, key, now).await?;
+    let unlocked_invite = find_invite(&state.pool, key, now).await?;
     let space_id = unlocked_invite.ok_or(ApiError::InviteInvalid)?.space_id;
-    lock_space(&mut transaction, space_id).await?;
+    let mut transaction = begin_locked(&state.pool, space_id).await?;
+    // Waits for a concurrent deletion of the account, and then fails with 401.
+    lock_user(&mut *transaction, user.id).await?;
     let invite = find_invite(&mut *transaction, key, now)
         .await?
         .ok_or(ApiError::InviteInvalid)?;

@@ -3,6 +3,7 @@ use uuid::Uuid;
 
 use crate::{
     error::{ApiError, ApiResult},
+    ledger::begin_locked,
     membership::{Membership, Role},
     state::AppState,
 };
@@ -13,25 +14,13 @@ pub struct ActiveMember {
     pub role: Role,
 }
 
-/// Serializes the writes of a space. `NO KEY` lets other transactions check foreign keys to it.
-pub async fn lock_space(connection: &mut PgConnection, space_id: Uuid) -> ApiResult<()> {
-    sqlx::query!(
-        "SELECT FROM spaces WHERE id = $1 FOR NO KEY UPDATE",
-        space_id
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
 /// Locks the space, then checks the caller again: a request that held the lock before this one may
 /// have removed or demoted them.
 pub async fn begin_locked_transaction(
     state: &AppState,
     member: &Membership,
 ) -> ApiResult<PgTransaction<'static>> {
-    let mut transaction = state.pool.begin().await?;
-    lock_space(&mut transaction, member.space_id).await?;
+    let mut transaction = begin_locked(&state.pool, member.space_id).await?;
     if load_role(&mut transaction, member.space_id, member.person_id).await? < member.role {
         return Err(ApiError::Forbidden);
     }

@@ -15,6 +15,7 @@ use crate::{
     membership::{CanAdd, CanManage, CanView, Member, Membership},
     state::AppState,
     text::Name,
+    versions::build_version_conflict,
 };
 
 const MAX_PERSON_COUNT: i64 = 1_000;
@@ -103,11 +104,7 @@ pub async fn rename_person(
 ) -> ApiResult<Json<Person>> {
     let mut transaction = begin_locked_transaction(&state, &member).await?;
     let current = sqlx::query!(
-        r#"SELECT people.user_id, people.version, editors.name AS "edited_by_name?"
-           FROM people
-           LEFT JOIN person_summaries AS editors
-               ON editors.space_id = people.space_id AND editors.id = people.edited_by
-           WHERE people.space_id = $1 AND people.id = $2"#,
+        "SELECT user_id, version, edited_by FROM people WHERE space_id = $1 AND id = $2",
         member.space_id,
         person_id,
     )
@@ -118,10 +115,13 @@ pub async fn rename_person(
         return Err(ApiError::PersonHasAccount);
     }
     if current.version != request.version {
-        return Err(ApiError::VersionConflict {
-            current_version: current.version,
-            edited_by_name: current.edited_by_name,
-        });
+        let conflict = build_version_conflict(
+            &mut *transaction,
+            member.space_id,
+            current.version,
+            current.edited_by,
+        );
+        return Err(conflict.await);
     }
 
     sqlx::query!(

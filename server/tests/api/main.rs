@@ -2,7 +2,16 @@
 
 pub mod support;
 
+mod account_deletion;
+mod activity;
+mod authorization;
+mod cross_space;
+mod invite_emails;
+mod invites;
+mod join_requests;
+mod members;
 mod operation;
+mod people;
 mod process;
 mod profile;
 mod sign_in;

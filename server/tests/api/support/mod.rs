@@ -1,8 +1,10 @@
 mod app;
 mod client;
 mod fakes;
+mod groups;
 pub mod ledger;
 
 pub use app::{TestApp, TestSpace, build_config};
 pub use client::{Client, ResponseExt};
 pub use fakes::{RecordingMailer, TestClock};
+pub use groups::select_fields;
