@@ -3,6 +3,7 @@ import type {
   CreateAccountRequest,
   CreateEntryRequest,
   GroupPurpose,
+  Invite,
   Role,
   Space,
 } from '../src/api/generated';
@@ -19,6 +20,10 @@ export function createGroup(
   });
 }
 
+export function getInviteToken({link}: Invite): string {
+  return link!.split('/').at(-1)!;
+}
+
 /** Joins `user` through a single-use invite. Returns the space as that user sees it. */
 export async function addMember(
   manager: SignedInUser,
@@ -26,11 +31,11 @@ export async function addMember(
   user: SignedInUser,
   role: Role,
 ): Promise<Space> {
-  const {link} = await manager.api.createInvite({
+  const invite = await manager.api.createInvite({
     spaceId: space.id,
     createInviteRequest: {kind: 'one_person', role},
   });
-  await user.api.acceptInvite({token: link!.split('/').at(-1)!});
+  await user.api.acceptInvite({token: getInviteToken(invite)});
   const spaces = await user.api.listSpaces();
   return spaces.find(candidate => candidate.id === space.id)!;
 }

@@ -2,9 +2,13 @@ import type {Stack} from '../stack';
 import {createDemoContext} from './createDemoContext';
 import type {DemoContext} from './DemoContext';
 import {loadEntries} from './entries';
+import {loadInvites} from './groups';
 
 /** One loader a feature. They run in this order. */
-const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [loadEntries];
+const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [
+  loadEntries,
+  loadInvites,
+];
 
 /** Fills an empty server through its public API. */
 export async function loadDemoData(stack: Stack): Promise<DemoContext> {
