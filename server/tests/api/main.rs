@@ -9,6 +9,7 @@ mod cross_space;
 mod invite_emails;
 mod invites;
 mod join_requests;
+mod ledger;
 mod members;
 mod operation;
 mod people;
