@@ -10,6 +10,7 @@ mod invite_emails;
 mod invites;
 mod join_requests;
 mod ledger;
+mod loans;
 mod members;
 mod operation;
 mod people;

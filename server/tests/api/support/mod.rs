@@ -3,6 +3,7 @@ mod client;
 mod fakes;
 mod groups;
 pub mod ledger;
+pub mod loans;
 
 pub use app::{TestApp, TestSpace, build_config};
 pub use client::{Client, ResponseExt};
