@@ -13,6 +13,7 @@ import enNeedsAttention from './locales/en/needsAttention.json';
 import enPersonPicker from './locales/en/personPicker.json';
 import enPosting from './locales/en/posting.json';
 import enProfile from './locales/en/profile.json';
+import enReports from './locales/en/reports.json';
 import enSignIn from './locales/en/signIn.json';
 import enValidation from './locales/en/validation.json';
 import filAccounts from './locales/fil/accounts.json';
@@ -30,6 +31,7 @@ import filNeedsAttention from './locales/fil/needsAttention.json';
 import filPersonPicker from './locales/fil/personPicker.json';
 import filPosting from './locales/fil/posting.json';
 import filProfile from './locales/fil/profile.json';
+import filReports from './locales/fil/reports.json';
 import filSignIn from './locales/fil/signIn.json';
 import filValidation from './locales/fil/validation.json';
 
@@ -51,6 +53,7 @@ export const resources = {
     personPicker: enPersonPicker,
     posting: enPosting,
     profile: enProfile,
+    reports: enReports,
     signIn: enSignIn,
     validation: enValidation,
   },
@@ -70,6 +73,7 @@ export const resources = {
     personPicker: filPersonPicker,
     posting: filPosting,
     profile: filProfile,
+    reports: filReports,
     signIn: filSignIn,
     validation: filValidation,
   },

@@ -17,6 +17,7 @@ import {historyScreens} from './historyScreens';
 import {homeScreens} from './homeScreens';
 import {linking} from './linking';
 import {profileScreens} from './profileScreens';
+import {reportScreens} from './reportScreens';
 import {navigationRef, RootStack} from './rootStack';
 import {profileSetupScreen, signInScreens} from './signInScreens';
 import {TabNavigator} from './TabNavigator';
@@ -32,6 +33,7 @@ const signedInScreens = (
     {historyScreens}
     {homeScreens}
     {profileScreens}
+    {reportScreens}
   </>
 );
 

@@ -35,5 +35,6 @@ export const menuItems: MenuItem[] = [
     route: 'QuickActions',
     isAvailable: ({canAdd}) => canAdd,
   },
+  {labelKey: 'exportAll', icon: 'tray-arrow-down', route: 'ExportAll'},
   {labelKey: 'profile', icon: 'account-circle-outline', route: 'Profile'},
 ];

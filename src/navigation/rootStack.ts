@@ -15,6 +15,7 @@ import type {EntryParamList} from './entryScreens';
 import type {HistoryParamList} from './historyScreens';
 import type {HomeParamList} from './homeScreens';
 import type {ProfileParamList} from './profileScreens';
+import type {ReportParamList} from './reportScreens';
 import type {SignInParamList} from './signInScreens';
 
 export type TabParamList = {
@@ -38,6 +39,7 @@ export type RootStackParamList = MainParamList &
   HistoryParamList &
   HomeParamList &
   ProfileParamList &
+  ReportParamList &
   SignInParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

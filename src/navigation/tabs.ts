@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 
 import type {IconName} from '../components/atoms/Icon';
 import {HomeScreen} from '../screens/HomeScreen/HomeScreen';
+import {ReportsScreen} from '../screens/ReportsScreen/ReportsScreen';
 import type {TabParamList} from './rootStack';
 
 export interface TabDefinition {
@@ -15,4 +16,10 @@ export interface TabDefinition {
 /** The tabs from left to right. */
 export const tabs: TabDefinition[] = [
   {name: 'Home', labelKey: 'home', icon: 'home-variant', component: HomeScreen},
+  {
+    name: 'Reports',
+    labelKey: 'reports',
+    icon: 'chart-donut',
+    component: ReportsScreen,
+  },
 ];
