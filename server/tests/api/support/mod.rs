@@ -1,6 +1,7 @@
 mod app;
 mod client;
 mod fakes;
+pub mod files;
 mod groups;
 pub mod ledger;
 pub mod loans;

@@ -1,0 +1,3 @@
+mod cash;
+mod limits;
+mod profit;
