@@ -130,3 +130,61 @@ test('Quick Actions', async ({page, phone, demo, capture, t}) => {
   await expect(page.getByText(t('home:quickActions.others'))).toBeVisible();
   await capture('quick-actions');
 });
+
+test('Pending entries and Needs attention', async ({
+  page,
+  phone,
+  createUser,
+  capture,
+  t,
+}) => {
+  const tess = await createUser('Tess');
+  const space = tess.personalSpace;
+  const accountId = await createAccount(tess, space, {
+    openingBalanceCentavos: 0,
+  });
+  await phone.openApp(tess);
+  await expect(page.getByText(t('home:noEntries.title'))).toBeVisible();
+  await phone.goOffline();
+  for (const [amount, note] of [
+    ['3250', 'Lunch sales'],
+    ['480.50', 'Merienda'],
+  ]) {
+    await page
+      .getByRole('button', {
+        name: t('home:quickActions.names.sale'),
+        exact: true,
+      })
+      .click();
+    await page.getByRole('textbox', {name: t('posting:amount')}).fill(amount);
+    await page.getByRole('textbox', {name: t('entryEditor:note')}).fill(note);
+    await page
+      .getByRole('button', {name: t('entryEditor:types.sale.save')})
+      .click();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+  }
+  await phone.restartApp();
+  await expect(page.getByText('Merienda')).toBeVisible();
+  await capture('home-offline');
+
+  await tess.api.updateAccount({
+    spaceId: space.id,
+    accountId,
+    updateAccountRequest: {version: 1, name: 'Cash', isArchived: true},
+  });
+  await createAccount(tess, space, {name: 'Drawer'});
+  await phone.goOnline();
+  const banner = page.getByText(t('needsAttention:banner', {count: 2}));
+  await expect(banner).toBeVisible();
+  await capture('home-needs-attention');
+
+  await banner.click();
+  await capture('needs-attention');
+
+  await page
+    .getByRole('button', {name: t('needsAttention:discard')})
+    .first()
+    .click();
+  await expect(page.getByText(t('needsAttention:discardTitle'))).toBeVisible();
+  await capture('needs-attention-discard');
+});
