@@ -163,9 +163,9 @@ test('Pending entries and Needs attention', async ({
       .click();
     await expect(page.getByRole('textbox')).toHaveCount(0);
   }
-  await phone.restartApp();
   await expect(page.getByText('Merienda')).toBeVisible();
   await capture('home-offline');
+  await phone.restartApp();
 
   await tess.api.updateAccount({
     spaceId: space.id,

@@ -44,8 +44,16 @@ export function RefusedItemCard({
           {t('blocked', {count: blockedCount})}
         </Text>
       ) : null}
-      <Row wrap gap="sm" justify="flex-end" style={styles.buttons}>
+      {item.canEdit ? (
         <Button
+          size="small"
+          label={t('common:edit')}
+          onPress={() => editItem(item)}
+        />
+      ) : null}
+      <Row gap="sm" align="stretch">
+        <Button
+          fill
           size="small"
           variant="secondary"
           label={t(item.operation.isUndone ? 'dismiss' : 'discard')}
@@ -53,17 +61,11 @@ export function RefusedItemCard({
         />
         {item.canResend ? (
           <Button
+            fill
             size="small"
-            variant={item.canEdit ? 'secondary' : 'primary'}
+            variant="secondary"
             label={t('common:retry')}
             onPress={() => resendItem(item)}
-          />
-        ) : null}
-        {item.canEdit ? (
-          <Button
-            size="small"
-            label={t('common:edit')}
-            onPress={() => editItem(item)}
           />
         ) : null}
       </Row>
@@ -73,5 +75,4 @@ export function RefusedItemCard({
 
 const styles = StyleSheet.create({
   card: {paddingTop: spacing.xs},
-  buttons: {marginTop: spacing.xs},
 });
