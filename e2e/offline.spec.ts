@@ -92,7 +92,7 @@ test('Undo after a lost response leaves no entry on the server', async ({
   await recordEntry(page, 'Sale', '200', 'Lunch');
   expect(await listServerNotes(tess, spaceId)).toEqual(['Lunch']);
 
-  await page.getByRole('button', {name: 'Undo', exact: true}).click();
+  await page.getByLabel('Undo', {exact: true}).click();
 
   await expectCash(page, '₱1,000.00');
   await expect.poll(() => listServerNotes(tess, spaceId)).toEqual([]);

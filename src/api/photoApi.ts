@@ -18,6 +18,7 @@ export const photoApi = createApi({
   reducerPath: 'photoApi',
   baseQuery,
   keepUnusedDataFor: UNUSED_PHOTO_LIFETIME_SECONDS,
+  refetchOnReconnect: true,
   endpoints: build => ({
     getPhotoUri: build.query<string, string>({
       query: url => ({url, responseType: 'arraybuffer'}),
