@@ -1,6 +1,7 @@
 import enAccounts from './locales/en/accounts.json';
 import enCategories from './locales/en/categories.json';
 import enCommon from './locales/en/common.json';
+import enEntryDetail from './locales/en/entryDetail.json';
 import enEntryEditor from './locales/en/entryEditor.json';
 import enEntryRow from './locales/en/entryRow.json';
 import enErrors from './locales/en/errors.json';
@@ -19,6 +20,7 @@ import enValidation from './locales/en/validation.json';
 import filAccounts from './locales/fil/accounts.json';
 import filCategories from './locales/fil/categories.json';
 import filCommon from './locales/fil/common.json';
+import filEntryDetail from './locales/fil/entryDetail.json';
 import filEntryEditor from './locales/fil/entryEditor.json';
 import filEntryRow from './locales/fil/entryRow.json';
 import filErrors from './locales/fil/errors.json';
@@ -41,6 +43,7 @@ export const resources = {
     accounts: enAccounts,
     categories: enCategories,
     common: enCommon,
+    entryDetail: enEntryDetail,
     entryEditor: enEntryEditor,
     entryRow: enEntryRow,
     errors: enErrors,
@@ -61,6 +64,7 @@ export const resources = {
     accounts: filAccounts,
     categories: filCategories,
     common: filCommon,
+    entryDetail: filEntryDetail,
     entryEditor: filEntryEditor,
     entryRow: filEntryRow,
     errors: filErrors,

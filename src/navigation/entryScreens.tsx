@@ -1,3 +1,6 @@
+import type {EntryDetail, EntrySummary} from '../api/generated';
+import {EditEntryScreen} from '../screens/EditEntryScreen/EditEntryScreen';
+import {EntryDetailScreen} from '../screens/EntryDetailScreen/EntryDetailScreen';
 import {EntryEditorScreen} from '../screens/EntryEditorScreen/EntryEditorScreen';
 import type {
   EditorType,
@@ -17,6 +20,9 @@ export interface EntryEditorParams {
 
 export type EntryParamList = {
   EntryEditor: EntryEditorParams | undefined;
+  /** `summary` is the list row, shown offline and until the detail loads. */
+  EntryDetail: {entryId: string; summary?: EntrySummary};
+  EditEntry: Pick<EntryDetail, 'entry' | 'permissions'>;
 };
 
 export const entryScreens = (
@@ -24,6 +30,12 @@ export const entryScreens = (
     <RootStack.Screen
       name="EntryEditor"
       component={EntryEditorScreen}
+      options={formScreenOptions}
+    />
+    <RootStack.Screen name="EntryDetail" component={EntryDetailScreen} />
+    <RootStack.Screen
+      name="EditEntry"
+      component={EditEntryScreen}
       options={formScreenOptions}
     />
   </RootStack.Group>

@@ -86,7 +86,7 @@ export function findEntryBadge({
       };
 }
 
-function getLineName({
+export function getLineName({
   account,
   coveredBy,
   direction,

@@ -1,57 +1,28 @@
 import {useState, type ReactElement} from 'react';
+import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {Category} from '../../api/generated';
+import type {CategorySummary} from '../../api/generated';
 import {spacing} from '../../constants/dimensions';
+import type {FormFieldProps} from '../../hooks/useTextController';
 import {Card} from '../atoms/Card';
 import type {IconName} from '../atoms/Icon';
-import {IconTile} from '../atoms/IconTile';
 import {Row} from '../atoms/Row';
-import {Text} from '../atoms/Text';
-import {Touchable} from '../atoms/Touchable';
+import {TileButton} from '../molecules/TileButton';
 
 /** Two rows of four. */
 const COLLAPSED_CELL_COUNT = 8;
 
-type GridCategory = Pick<Category, 'id' | 'name' | 'icon'>;
-
 interface CategoryGridProps {
-  categories: GridCategory[];
-  selectedId: string | null;
-  /** Receives null when the selected category is tapped again. */
-  onSelect: (categoryId: string | null) => void;
-}
-
-interface CellProps {
-  label: string;
-  icon: IconName;
-  /** Omitted, the cell is a plain button. */
-  selected?: boolean;
-  onPress: () => void;
-}
-
-function Cell({label, icon, selected, onPress}: CellProps): ReactElement {
-  return (
-    <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
-      aria-label={label}
-      aria-checked={selected}
-      onPress={onPress}
-      style={styles.cell}>
-      <IconTile icon={icon} size={44} tone={selected ? 'selected' : 'brand'} />
-      <Text variant="label" align="center" numberOfLines={2}>
-        {label}
-      </Text>
-    </Touchable>
-  );
+  categories: CategorySummary[];
 }
 
 /** Leaves one cell for More, and keeps the selected category in view. */
 function collapseCategories(
-  categories: GridCategory[],
+  categories: CategorySummary[],
   selectedId: string | null,
-): GridCategory[] {
+): CategorySummary[] {
   const lastIndex = COLLAPSED_CELL_COUNT - 2;
   const selectedIndex = categories.findIndex(({id}) => id === selectedId);
   return [
@@ -60,11 +31,14 @@ function collapseCategories(
   ];
 }
 
-export function CategoryGrid({
+/** Edits a form's optional category id. A second tap on the selected category clears it. */
+export function CategoryGrid<Values extends FieldValues, Output>({
+  control,
+  name: fieldName,
   categories,
-  selectedId,
-  onSelect,
-}: CategoryGridProps): ReactElement | null {
+}: FormFieldProps<Values, Output> & CategoryGridProps): ReactElement | null {
+  const {field} = useController({control, name: fieldName});
+  const selectedId: string | null = field.value;
   const {t} = useTranslation('entryEditor');
   const [isExpanded, setIsExpanded] = useState(false);
   if (categories.length === 0) {
@@ -78,16 +52,16 @@ export function CategoryGrid({
     <Card style={styles.card}>
       <Row wrap role="group" aria-label={t('category')} align="flex-start">
         {visibleCategories.map(({id, name, icon}) => (
-          <Cell
+          <TileButton
             key={id}
             label={name}
             icon={icon as IconName}
             selected={id === selectedId}
-            onPress={() => onSelect(id === selectedId ? null : id)}
+            onPress={() => field.onChange(id === selectedId ? null : id)}
           />
         ))}
         {isCollapsed ? (
-          <Cell
+          <TileButton
             label={t('moreCategories')}
             icon="dots-horizontal"
             onPress={() => setIsExpanded(true)}
@@ -100,5 +74,4 @@ export function CategoryGrid({
 
 const styles = StyleSheet.create({
   card: {paddingHorizontal: spacing.xs, paddingVertical: spacing.sm},
-  cell: {width: '25%', alignItems: 'center', gap: 6, paddingVertical: 6},
 });

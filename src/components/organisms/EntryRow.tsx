@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {ListedEntry} from '../../store/queue/pendingEntries';
 import {formatRelativeDate, type CalendarDate} from '../../utils/dates';
@@ -19,7 +18,6 @@ import {Badge} from '../atoms/Badge';
 import {IconTile} from '../atoms/IconTile';
 import {Text} from '../atoms/Text';
 import {ListRow} from '../molecules/ListRow';
-import {showSnackbar} from './Snackbar';
 
 const AVATAR_SIZE = 18;
 const NO_BREAK_SPACE = '\u00a0';
@@ -35,7 +33,6 @@ export interface EntryRowProps {
   signedCentavos?: number;
   /** A line under the amount, such as a running balance. */
   caption?: string;
-  /** Not called for a pending entry, which explains itself instead. */
   onPress?: () => void;
 }
 
@@ -48,7 +45,6 @@ export function EntryRow({
   caption,
   onPress,
 }: EntryRowProps): ReactElement {
-  const {t} = useTranslation('entryRow');
   const {author, note} = entry;
   const badge = findEntryBadge(entry);
   const centavos = signedCentavos ?? getSignedCentavos(entry);
@@ -78,11 +74,7 @@ export function EntryRow({
       subtitle={subtitle}
       struck={isVoided(entry)}
       accessibilityLabel={accessibilityLabel}
-      onPress={
-        entry.isPending
-          ? () => showSnackbar({message: t('pendingNotice')})
-          : onPress
-      }
+      onPress={onPress}
       leading={
         <IconTile
           icon={getEntryIcon(entry)}

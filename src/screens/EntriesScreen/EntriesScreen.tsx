@@ -124,6 +124,12 @@ export function EntriesScreen({
             today={today}
             showsAuthor={isGroup}
             showsDate={entry.isPending === true}
+            onPress={() =>
+              navigation.navigate('EntryDetail', {
+                entryId: entry.id,
+                summary: entry,
+              })
+            }
           />
         )}
       />

@@ -1,4 +1,4 @@
-import type {Account, Category, EntrySummary} from '../../api/generated';
+import type {Account, CategorySummary, EntrySummary} from '../../api/generated';
 import type {Posting} from '../../hooks/usePosting';
 import {i18n} from '../../i18n/i18n';
 import type {EntryEditorParams} from '../../navigation/entryScreens';
@@ -8,6 +8,7 @@ import {createPayment, toPayment, type Payment} from '../../utils/payment';
 import {toRequestLine} from '../../utils/postingLines';
 import {
   isBetweenAccounts,
+  isEditorType,
   isUnpaidType,
   listEntryLines,
   type EditorType,
@@ -63,7 +64,7 @@ export function buildPosting(
   validEntry: ValidEntry,
   values: EntryFormValues,
   spaceId: string,
-  category: Pick<Category, 'id' | 'name' | 'icon'> | null,
+  category: CategorySummary | null,
 ): Posting {
   const {type, amount: amountCentavos, note, date} = validEntry;
   const details = {
@@ -99,8 +100,7 @@ export function buildPosting(
   };
 }
 
-/** The editor's input for a copy of `entry`, without its dates. */
-export function toPrefill(entry: EntrySummary): EntryEditorParams['prefill'] {
+function toPrefill(entry: EntrySummary): EntryEditorParams['prefill'] {
   const destinationLine =
     entry.direction === null
       ? entry.lines.find(line => line.direction === 'in')
@@ -124,4 +124,14 @@ export function toPrefill(entry: EntrySummary): EntryEditorParams['prefill'] {
       destinationId: destinationLine?.account?.id ?? null,
     }),
   };
+}
+
+/** The editor's params for a copy of `entry` without its dates; undefined when another form made it. */
+export function toEditorParams(
+  entry: EntrySummary,
+): EntryEditorParams | undefined {
+  const {type, parentEntryId, reversedEntryId, person} = entry;
+  return isEditorType(type) && !parentEntryId && !reversedEntryId && !person
+    ? {type, prefill: toPrefill(entry)}
+    : undefined;
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,6 +22,7 @@ export function AccountHistory({
 }: AccountSummaryProps): ReactElement {
   const {t} = useTranslation('accounts');
   const {spaceId, today, isGroup} = useCurrentSpace();
+  const navigation = useNavigation();
   const refreshSpace = useRefreshSpace();
   const query = useAccountHistoryPagesInfiniteQuery(
     isPending ? skipToken : {spaceId, accountId: account.id},
@@ -47,6 +49,12 @@ export function AccountHistory({
         today={today}
         showsAuthor={isGroup}
         signedCentavos={netCentavos}
+        onPress={() =>
+          navigation.navigate('EntryDetail', {
+            entryId: entry.id,
+            summary: entry,
+          })
+        }
         caption={
           balanceCentavos === undefined
             ? undefined

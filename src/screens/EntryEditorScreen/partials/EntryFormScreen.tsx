@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {Controller} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {Chip} from '../../../components/atoms/Chip';
@@ -55,16 +54,10 @@ export function EntryFormScreen({
       <EntryAmountCard form={form} autoFocus={!params.prefill?.amount} />
       <DetailFields form={form} />
       <FutureDateBanner form={form} onChangeType={changeType} />
-      <Controller
+      <CategoryGrid
         control={form.control}
         name="categoryId"
-        render={({field}) => (
-          <CategoryGrid
-            categories={categories}
-            selectedId={field.value}
-            onSelect={field.onChange}
-          />
-        )}
+        categories={categories}
       />
     </StackScreen>
   );
