@@ -33,6 +33,8 @@ CREATE TABLE accounts (
     -- Signed: negative for the amount owed on a card.
     opening_balance_centavos bigint NOT NULL,
     opening_date date NOT NULL,
+    -- The opening balance plus the lines. Summing years of monthly totals is too slow for Home.
+    balance_centavos bigint NOT NULL,
     -- Of the creating request, to recognize its retry after a rename.
     content_hash bytea NOT NULL,
     is_archived boolean NOT NULL DEFAULT false,
@@ -166,7 +168,8 @@ CREATE TABLE entries (
 );
 CREATE INDEX entries_date_index ON entries (space_id, date, sequence);
 CREATE INDEX entries_type_index ON entries (space_id, type, date, sequence) INCLUDE (amount_centavos, is_active);
-CREATE INDEX entries_author_index ON entries (created_by, date, sequence);
+CREATE INDEX entries_author_index ON entries (space_id, created_by, date, sequence)
+    INCLUDE (type, amount_centavos, is_active);
 CREATE INDEX entries_category_index ON entries (category_id, date, sequence) WHERE category_id IS NOT NULL;
 CREATE INDEX entries_amount_index ON entries (space_id, amount_centavos);
 -- Without fastupdate a search never scans an unsorted pending list.
@@ -228,15 +231,6 @@ CREATE TABLE monthly_totals (
     FOREIGN KEY (space_id, category_id) REFERENCES categories (space_id, id)
 );
 CREATE INDEX monthly_totals_account_index ON monthly_totals (account_id, month);
-
-CREATE VIEW account_balances AS
-SELECT
-    accounts.space_id,
-    accounts.id AS account_id,
-    accounts.opening_balance_centavos + (
-        SELECT coalesce(sum(net_centavos), 0)::bigint FROM monthly_totals WHERE account_id = accounts.id
-    ) AS balance_centavos
-FROM accounts;
 
 -- A member with no row has the default actions of the space's purpose.
 CREATE TABLE quick_actions (

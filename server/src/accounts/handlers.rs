@@ -111,8 +111,11 @@ async fn insert_account(
     check_not_in_future("openingDate", opening_date, member.today)?;
     sqlx::query!(
         "WITH account AS (
-             INSERT INTO accounts (id, space_id, name, kind, opening_balance_centavos, opening_date, content_hash, created_at)
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+             INSERT INTO accounts (
+                 id, space_id, name, kind, opening_balance_centavos, balance_centavos, opening_date,
+                 content_hash, created_at
+             )
+             VALUES ($1, $2, $3, $4, $5, $5, $6, $7, $8)
          )
          INSERT INTO balance_counts (id, space_id, account_id, date, balance_centavos, counted_at)
          VALUES (gen_random_uuid(), $2, $1, $6, $5, $8)",

@@ -69,14 +69,18 @@ pub(super) async fn list_entries(
     let mut keys = load_keys(&mut snapshot, &filter, &page).await?;
     let next_cursor = page.truncate_page(&mut keys);
     let entry_ids: Vec<Uuid> = keys.iter().map(|key| key.id).collect();
+    let daily_totals = load_daily_totals(&mut snapshot, &filter, &keys).await?;
+    let totals = match (page.cursor, next_cursor) {
+        (Some(_), _) => None,
+        // The only page already holds every match.
+        (None, None) => Some(sum_daily_totals(&daily_totals)),
+        (None, Some(_)) => Some(load_totals(&mut snapshot, &filter).await?),
+    };
     let entry_page = EntryPage {
         entries: load_entry_summaries(&mut snapshot, member.space_id, &entry_ids).await?,
         next_cursor,
-        daily_totals: load_daily_totals(&mut snapshot, &filter, &keys).await?,
-        totals: match page.cursor {
-            None => Some(load_totals(&mut snapshot, &filter).await?),
-            Some(_) => None,
-        },
+        daily_totals,
+        totals,
     };
     snapshot.commit().await?;
     Ok(Json(entry_page))
@@ -126,8 +130,17 @@ async fn load_daily_totals(
         .await?)
 }
 
+fn sum_daily_totals(days: &[DailyTotals]) -> EntryTotals {
+    EntryTotals {
+        sales_centavos: days.iter().map(|day| day.totals.sales_centavos).sum(),
+        income_centavos: days.iter().map(|day| day.totals.income_centavos).sum(),
+        expenses_centavos: days.iter().map(|day| day.totals.expenses_centavos).sum(),
+    }
+}
+
 async fn load_totals(connection: &mut PgConnection, filter: &Filter) -> ApiResult<EntryTotals> {
     let mut query = filter.select_sums(TOTAL_COLUMNS);
+    query.push(" AND type IN ('sale', 'income', 'expense', 'payroll')");
     Ok(query
         .build_query_as()
         .persistent(false)

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    EntryStatus, EntrySummary, EntryType, load_entry_summary, references::check_category, store,
+    EntryStatus, EntrySummary, EntryType, load_entry_summary, references::check_category, totals,
     validation::validate_due_date,
 };
 use crate::{
@@ -109,14 +109,7 @@ pub async fn edit_entry(
     }
 
     if changes.category_id != category_id {
-        move_category(
-            connection,
-            member.space_id,
-            entry_id,
-            category_id,
-            changes.category_id,
-        )
-        .await?;
+        move_category(connection, entry_id, category_id, changes.category_id).await?;
     }
     sqlx::query!(
         "UPDATE entries
@@ -137,7 +130,6 @@ pub async fn edit_entry(
 /// A bill's payments follow it, except those that were given another category.
 async fn move_category(
     connection: &mut PgConnection,
-    space_id: Uuid,
     entry_id: Uuid,
     old_category_id: Option<Uuid>,
     new_category_id: Option<Uuid>,
@@ -150,7 +142,7 @@ async fn move_category(
     )
     .fetch_all(&mut *connection)
     .await?;
-    store::subtract_from_monthly_totals(connection, space_id, &entry_ids).await?;
+    totals::subtract_from_totals(connection, &entry_ids).await?;
     sqlx::query!(
         "UPDATE entries SET category_id = $2 WHERE id = ANY($1)",
         &entry_ids,
@@ -158,5 +150,5 @@ async fn move_category(
     )
     .execute(&mut *connection)
     .await?;
-    store::add_to_monthly_totals(connection, &entry_ids).await
+    totals::add_to_totals(connection, &entry_ids).await
 }

@@ -1,4 +1,4 @@
-//! The only writer of entries, lines and monthly totals.
+//! The only writer of entries, lines, monthly totals and balances.
 //!
 //! Every write holds the space's row lock, so a rule checked after [`begin_posting`] or
 //! [`begin_locked`] stays true until the commit.
@@ -15,6 +15,7 @@ mod references;
 mod reversal;
 mod store;
 mod summary;
+mod totals;
 mod transaction;
 mod types;
 mod undo;

@@ -12,7 +12,7 @@ use super::{
     funds::{Movement, load_movements},
     load_entry_summaries,
     references::{check_category, check_people},
-    store,
+    store, totals,
     validation::validate_entry,
 };
 use crate::{
@@ -168,7 +168,7 @@ impl Posting<'_> {
         self.insert_offsets(&offsets).await?;
 
         let inserted_ids = &self.entry_ids[first_index..];
-        store::add_to_monthly_totals(&mut self.transaction, inserted_ids).await?;
+        totals::add_to_totals(&mut self.transaction, inserted_ids).await?;
         let parent_ids: Vec<Uuid> = entries
             .iter()
             .filter_map(|entry| entry.parent_entry_id)

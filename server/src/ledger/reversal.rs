@@ -7,6 +7,7 @@ use super::{
     funds::Movement,
     guards::check_removal,
     store::{self, PostedEntry},
+    totals,
 };
 use crate::{
     accounts::store::load_accounts_by_id,
@@ -53,7 +54,7 @@ impl Posting<'_> {
             self.insert_mirror(original_id).await?;
         }
         self.insert_offsets(&offsets).await?;
-        store::add_to_monthly_totals(&mut self.transaction, &self.entry_ids).await?;
+        totals::add_to_totals(&mut self.transaction, &self.entry_ids).await?;
         store::refresh_after_removal(&mut self.transaction, space_id, &originals).await
     }
 

@@ -95,56 +95,6 @@ pub async fn load_posted_entries(
     .await?)
 }
 
-pub async fn add_to_monthly_totals(
-    connection: &mut PgConnection,
-    entry_ids: &[Uuid],
-) -> ApiResult<()> {
-    change_monthly_totals(connection, entry_ids, 1).await
-}
-
-pub async fn subtract_from_monthly_totals(
-    connection: &mut PgConnection,
-    space_id: Uuid,
-    entry_ids: &[Uuid],
-) -> ApiResult<()> {
-    change_monthly_totals(connection, entry_ids, -1).await?;
-    sqlx::query!(
-        "DELETE FROM monthly_totals WHERE space_id = $1 AND line_count = 0",
-        space_id
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-async fn change_monthly_totals(
-    connection: &mut PgConnection,
-    entry_ids: &[Uuid],
-    sign: i32,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "INSERT INTO monthly_totals AS totals (
-             space_id, month, entry_type, account_id, category_id, is_opening_offset, net_centavos, line_count
-         )
-         SELECT entries.space_id, date_trunc('month', entries.date::timestamp)::date, entries.type,
-                lines.account_id, entries.category_id, counts.id IS NOT NULL AND counts.posting_id IS NULL,
-                $2::integer * sum(lines.net_centavos), $2::integer * count(*)
-         FROM entries
-         JOIN entry_lines AS lines ON lines.entry_id = entries.id
-         LEFT JOIN balance_counts AS counts ON counts.id = entries.balance_count_id
-         WHERE entries.id = ANY($1)
-         GROUP BY 1, 2, 3, 4, 5, 6
-         ON CONFLICT ON CONSTRAINT monthly_totals_key DO UPDATE
-         SET net_centavos = totals.net_centavos + excluded.net_centavos,
-             line_count = totals.line_count + excluded.line_count",
-        entry_ids,
-        sign,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
 /// Recomputes `paid_centavos`, and with it the status, of these bills and receivables.
 pub async fn refresh_paid_amounts(
     connection: &mut PgConnection,
@@ -179,10 +129,7 @@ pub async fn refresh_after_removal(
         .collect();
     refresh_paid_amounts(connection, &bill_ids).await?;
     sqlx::query!(
-        "UPDATE accounts SET is_archived = false
-         FROM account_balances AS balances
-         WHERE accounts.space_id = $1 AND is_archived AND balances.account_id = accounts.id
-             AND balances.balance_centavos <> 0",
+        "UPDATE accounts SET is_archived = false WHERE space_id = $1 AND is_archived AND balance_centavos <> 0",
         space_id,
     )
     .execute(connection)

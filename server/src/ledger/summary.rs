@@ -146,6 +146,8 @@ pub async fn load_entry_summaries(
     if entry_ids.is_empty() {
         return Ok(Vec::new());
     }
+    // The subquery hides the array's length, so one cached plan serves every call. Unlike `=`,
+    // IS NOT DISTINCT FROM cannot make that plan scan the whole space by index.
     let rows = sqlx::query_as!(
         EntryRow,
         r#"SELECT entries.id, posting_id, type AS "entry_type: EntryType", status AS "status: EntryStatus",
@@ -164,7 +166,7 @@ pub async fn load_entry_summaries(
                       FROM entry_lines WHERE entry_id = entries.id ORDER BY position
                   )) AS "lines!: Json<Vec<LineRow>>"
            FROM entries
-           WHERE space_id = $1 AND id = ANY($2)
+           WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND space_id IS NOT DISTINCT FROM $1
            ORDER BY array_position($2, id)"#,
         space_id,
         entry_ids,

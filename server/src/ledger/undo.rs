@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
-use super::{Removal, begin_locked, guards::check_removal, store};
+use super::{Removal, begin_locked, guards::check_removal, store, totals};
 use crate::{
     error::{ApiError, ApiResult},
     membership::Membership,
@@ -68,7 +68,7 @@ async fn delete_posting(
     }
     check_removal(connection, member.space_id, &entry_ids, Removal::Undo).await?;
 
-    store::subtract_from_monthly_totals(connection, member.space_id, &entry_ids).await?;
+    totals::subtract_from_totals(connection, &entry_ids).await?;
     sqlx::query!(
         "WITH deleted_entries AS (DELETE FROM entries WHERE id = ANY($2)),
               deleted_count AS (DELETE FROM balance_counts WHERE posting_id = $1)

@@ -2,5 +2,4 @@ SELECT name, kind::text, balance_centavos AS balance, opening_balance_centavos A
        opening_date, is_archived AS archived, id AS account_id
 FROM caller
 JOIN accounts USING (space_id)
-JOIN account_balances ON account_balances.account_id = accounts.id
 ORDER BY sequence

@@ -118,18 +118,20 @@ async fn each_filter_selects_its_entries_and_their_totals(pool: PgPool) {
         ),
     ] {
         let page = space.get_json(&format!("/entries?{query}")).await;
+        let partial_page = space.get_json(&format!("/entries?limit=1&{query}")).await;
 
         assert_eq!(
             collect_values(&page["entries"], "/amountCentavos"),
             expected_amounts,
             "{query}"
         );
-        let totals = &page["totals"];
-        assert_eq!(
-            [&totals["salesCentavos"], &totals["expensesCentavos"]],
-            expected_totals,
-            "{query}"
-        );
+        for totals in [&page["totals"], &partial_page["totals"]] {
+            assert_eq!(
+                [&totals["salesCentavos"], &totals["expensesCentavos"]],
+                expected_totals,
+                "{query}"
+            );
+        }
     }
 }
 
@@ -143,7 +145,7 @@ async fn a_reversed_sale_adds_nothing_to_the_totals(pool: PgPool) {
         .assert_success();
 
     for query in ["", "search=rice", &format!("search=rice&accountId={cash}")] {
-        let page = space.get_json(&format!("/entries?{query}")).await;
+        let page = space.get_json(&format!("/entries?limit=1&{query}")).await;
 
         assert_eq!(
             [
