@@ -3,11 +3,13 @@ import {createDemoContext} from './createDemoContext';
 import type {DemoContext} from './DemoContext';
 import {loadEntries} from './entries';
 import {loadInvites} from './groups';
+import {loadSpendingLimits} from './spendingLimits';
 
 /** One loader a feature. They run in this order. */
 const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [
   loadEntries,
   loadInvites,
+  loadSpendingLimits,
 ];
 
 /** Fills an empty server through its public API. */

@@ -10,9 +10,10 @@ import {
 import {groupHandlers} from './handlers/groups';
 import {identityHandlers} from './handlers/identity';
 import {ledgerHandlers} from './handlers/ledger';
+import {reportHandlers} from './handlers/reports';
 
 /** The in-memory server. It stores and returns records; the real server's tests cover the rules. */
-export const server = setupServer(...groupHandlers, ...identityHandlers, ...ledgerHandlers);
+export const server = setupServer(...groupHandlers, ...identityHandlers, ...ledgerHandlers, ...reportHandlers);
 
 /** Replaces the endpoint's handler until the end of the test. */
 export function mockEndpoint<Name extends EndpointName>(

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useListCategoriesQuery, type Category} from '../../api/generated';
 import {Button} from '../../components/atoms/Button';
+import {ListCard} from '../../components/molecules/ListCard';
+import {ListRow} from '../../components/molecules/ListRow';
 import {SegmentedControl} from '../../components/molecules/SegmentedControl';
 import {QueryState} from '../../components/organisms/QueryState';
 import {StackScreen} from '../../components/templates/StackScreen';
@@ -15,7 +17,7 @@ const CATEGORY_KINDS = ['expense', 'sale', 'income'] as const;
 export function CategoriesScreen({
   navigation,
 }: RootScreenProps<'Categories'>): ReactElement {
-  const {t} = useTranslation('categories');
+  const {t} = useTranslation(['categories', 'reports']);
   const {spaceId, canManage} = useCurrentSpace();
   const query = useListCategoriesQuery({spaceId});
   const [kind, setKind] = useState<Category['kind']>('expense');
@@ -42,6 +44,16 @@ export function CategoriesScreen({
           />
         ) : null
       }>
+      {canManage && kind === 'expense' ? (
+        <ListCard>
+          <ListRow
+            icon="speedometer"
+            iconTone="warning"
+            title={t('reports:limits.title')}
+            onPress={() => navigation.navigate('SpendingLimits')}
+          />
+        </ListCard>
+      ) : null}
       <QueryState query={query}>
         {categories => (
           <CategoryList

@@ -1,14 +1,17 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/atoms/Button';
+import {Chip} from '../../components/atoms/Chip';
 import {Banner} from '../../components/molecules/Banner';
+import {ChipRow} from '../../components/molecules/ChipRow';
 import {EmptyState} from '../../components/molecules/EmptyState';
 import {ListCard} from '../../components/molecules/ListCard';
 import {ListRow} from '../../components/molecules/ListRow';
 import {StackScreen} from '../../components/templates/StackScreen';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {useShareDownload} from '../../hooks/useShareDownload';
-import {getSpaceName} from '../../utils/spaces';
+import {useSpaces} from '../../hooks/useSpaces';
+import {getSpaceIcon, getSpaceName} from '../../utils/spaces';
 
 const CONTENTS = [
   {key: 'entries', icon: 'format-list-bulleted'},
@@ -17,13 +20,15 @@ const CONTENTS = [
 ] as const;
 
 export function ExportAllScreen(): ReactElement {
-  const {t} = useTranslation('reports');
-  const {space, spaceId, today} = useCurrentSpace();
+  const {t} = useTranslation(['reports', 'navigation']);
+  const {space: currentSpace, today} = useCurrentSpace();
+  const {spaces} = useSpaces();
+  const [space, setSpace] = useState(currentSpace);
   const {share, activeFormat, errorMessage} = useShareDownload();
   const spaceName = getSpaceName(space);
   const shareArchive = (): Promise<void> =>
     share({
-      path: `/spaces/${spaceId}/export`,
+      path: `/spaces/${space.id}/export`,
       baseName: t('exportAll.fileName', {spaceName, date: today}),
       format: 'zip',
     });
@@ -43,6 +48,19 @@ export function ExportAllScreen(): ReactElement {
           />
         </>
       }>
+      {spaces.length > 1 ? (
+        <ChipRow label={t('navigation:spaces.label')}>
+          {spaces.map(choice => (
+            <Chip
+              key={choice.id}
+              icon={getSpaceIcon(choice)}
+              label={getSpaceName(choice)}
+              selected={choice.id === space.id}
+              onPress={() => setSpace(choice)}
+            />
+          ))}
+        </ChipRow>
+      ) : null}
       <EmptyState
         icon="folder-zip-outline"
         sideIcons={['table-large', 'file-document-outline']}

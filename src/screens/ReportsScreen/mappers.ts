@@ -1,5 +1,4 @@
 import type {
-  EntryType,
   MonthProfit,
   MonthReport,
   SpendingShare,
@@ -8,11 +7,7 @@ import {chartColors} from '../../constants/colors';
 import {i18n} from '../../i18n/i18n';
 import {addMonths, formatMonth} from '../../utils/dates';
 import {formatCentavos} from '../../utils/money';
-
-export interface EntryFilter {
-  types: EntryType[];
-  categoryId?: string;
-}
+import type {EntryFilters} from '../EntriesScreen/filters';
 
 export type SpendingSlice = {
   key: string;
@@ -20,7 +15,7 @@ export type SpendingSlice = {
   amountCentavos: number;
   percentLabel: string;
   color: string;
-  filter: EntryFilter;
+  filter: EntryFilters;
 };
 
 export type TrendPoint = {
@@ -80,6 +75,7 @@ export function buildSpendingSlices(report: MonthReport): SpendingSlice[] {
     filter: {
       types: [share.isPayroll ? 'payroll' : 'expense'],
       categoryId: share.categoryId ?? undefined,
+      isUncategorized: (!share.isPayroll && !share.categoryId) || undefined,
     },
   }));
 }

@@ -10,7 +10,7 @@ import {
 } from '../../hooks/useShareDownload';
 import {getMonth, getMonthRange, type CalendarMonth} from '../../utils/dates';
 import {getSpaceName} from '../../utils/spaces';
-import type {EntryFilter} from './mappers';
+import type {EntryFilters} from '../EntriesScreen/filters';
 
 interface ReportsScreenModel {
   month: CalendarMonth;
@@ -19,7 +19,7 @@ interface ReportsScreenModel {
   query: QueryResult<MonthReport>;
   download: ShareDownload;
   shareMonth: (format: 'pdf' | 'xlsx') => void;
-  openEntries: (filter: EntryFilter) => void;
+  openEntries: (filter: EntryFilters) => void;
 }
 
 export function useReportsScreen(): ReportsScreenModel {

@@ -12,6 +12,7 @@ import {useEntryEditorScreen} from '../useEntryEditorScreen';
 import {DetailFields} from './DetailFields';
 import {EntryAmountCard} from './EntryAmountCard';
 import {FutureDateBanner} from './FutureDateBanner';
+import {SpendingLimitHint} from './SpendingLimitHint';
 import {TransferKindField} from './TransferKindField';
 
 interface EntryFormScreenProps {
@@ -53,6 +54,7 @@ export function EntryFormScreen({
       {type === 'transfer' ? <TransferKindField form={form} /> : null}
       <EntryAmountCard form={form} autoFocus={!params.prefill?.amount} />
       <DetailFields form={form} />
+      <SpendingLimitHint form={form} />
       <FutureDateBanner form={form} onChangeType={changeType} />
       <CategoryGrid
         control={form.control}

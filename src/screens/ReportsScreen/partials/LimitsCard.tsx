@@ -8,11 +8,11 @@ import {DividedList} from '../../../components/molecules/ListCard';
 import {SectionHeader} from '../../../components/molecules/SectionHeader';
 import {SpendingLimitRow} from '../../../components/organisms/SpendingLimitRow';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
-import type {EntryFilter} from '../mappers';
+import type {EntryFilters} from '../../EntriesScreen/filters';
 
 interface LimitsCardProps {
   limits: SpendingLimit[];
-  onOpenEntries: (filter: EntryFilter) => void;
+  onOpenEntries: (filter: EntryFilters) => void;
 }
 
 export function LimitsCard({

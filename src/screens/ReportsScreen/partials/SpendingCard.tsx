@@ -12,7 +12,8 @@ import {Touchable} from '../../../components/atoms/Touchable';
 import {DividedList} from '../../../components/molecules/ListCard';
 import {SectionHeader} from '../../../components/molecules/SectionHeader';
 import {sizes} from '../../../constants/dimensions';
-import {buildSpendingSlices, type EntryFilter} from '../mappers';
+import type {EntryFilters} from '../../EntriesScreen/filters';
+import {buildSpendingSlices} from '../mappers';
 import {useChartTheme} from '../useChartTheme';
 import {ColorKey} from './ColorKey';
 
@@ -20,7 +21,7 @@ const DONUT_SIZE = 196;
 
 interface SpendingCardProps {
   report: MonthReport;
-  onOpenEntries: (filter: EntryFilter) => void;
+  onOpenEntries: (filter: EntryFilters) => void;
 }
 
 export function SpendingCard({
