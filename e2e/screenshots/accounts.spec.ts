@@ -18,7 +18,7 @@ test.describe('with demo data', () => {
     await capture('menu');
     await pressButton(page, t('navigation:menu.accounts'));
     await capture('accounts');
-    await pressButton(page, /^Cash Cash/);
+    await pressButton(page, /^Cash −?₱/);
     await expect(
       page.getByText(t('accounts:history'), {exact: true}),
     ).toBeVisible();
@@ -92,7 +92,7 @@ test('overdrawn, offline and extreme accounts', async ({
   await phone.openApp(tess);
   await page.getByTestId('cash-on-hand').click();
   await capture('accounts-overdrawn');
-  await pressButton(page, /^Cash Cash/);
+  await pressButton(page, /^Cash −?₱/);
   await capture('account-overdrawn');
   await phone.goOffline();
   await capture('account-offline');

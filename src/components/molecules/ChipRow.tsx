@@ -7,13 +7,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View, type LayoutRectangle} from 'react-native';
 
 import {spacing, type SpacingName} from '../../constants/dimensions';
 import type {ChipProps} from '../atoms/Chip';
-
-/** How much of the preceding chips stays visible beside the selected one. */
-const SELECTED_CHIP_INSET = 120;
 
 export interface ChipRowProps {
   children: ReactNode;
@@ -33,17 +30,26 @@ export function ChipRow({
   label,
 }: ChipRowProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const scrollOffset = useRef(0);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
   const chips = Children.toArray(children).filter(isValidElement<ChipProps>);
   const selectedChip = chips.find(chip => chip.props.selected);
-  const selectedOffset = offsets[String(selectedChip?.key)];
+  const selectedLayout = layouts[String(selectedChip?.key)];
+  const padding = spacing[bleed];
 
   useEffect(() => {
-    if (selectedOffset !== undefined) {
-      const x = Math.max(selectedOffset - SELECTED_CHIP_INSET - spacing.xl, 0);
-      scrollViewRef.current?.scrollTo({x});
+    if (!selectedLayout || viewportWidth === 0) {
+      return;
     }
-  }, [selectedOffset]);
+    // Scrolls no further than needed, so that a visible chip stays under the thumb.
+    const {x, width} = selectedLayout;
+    const minOffset = x + width + padding - viewportWidth;
+    const maxOffset = x - padding;
+    scrollViewRef.current?.scrollTo({
+      x: Math.min(Math.max(scrollOffset.current, minOffset), maxOffset),
+    });
+  }, [selectedLayout, viewportWidth, padding]);
 
   if (wrap) {
     return (
@@ -60,16 +66,18 @@ export function ChipRow({
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={[styles.scrollView, {marginHorizontal: -spacing[bleed]}]}
-      contentContainerStyle={{
-        gap: spacing.sm,
-        paddingHorizontal: spacing[bleed],
-      }}>
+      scrollEventThrottle={32}
+      onScroll={event => {
+        scrollOffset.current = event.nativeEvent.contentOffset.x;
+      }}
+      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
+      style={[styles.scrollView, {marginHorizontal: -padding}]}
+      contentContainerStyle={{gap: spacing.sm, paddingHorizontal: padding}}>
       {chips.map(chip => (
         <View
           key={chip.key}
           onLayout={({nativeEvent: {layout}}) =>
-            setOffsets(current => ({...current, [String(chip.key)]: layout.x}))
+            setLayouts(current => ({...current, [String(chip.key)]: layout}))
           }>
           {chip}
         </View>

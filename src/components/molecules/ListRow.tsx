@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm + spacing.xxs,
   },
-  trailing: {maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xxs},
+  trailing: {maxWidth: '42%', alignItems: 'flex-end', gap: spacing.xxs},
 });

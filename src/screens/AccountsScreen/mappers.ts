@@ -12,6 +12,10 @@ export interface AccountSection {
   accounts: Account[];
 }
 
+export function sumBalances(accounts: Account[]): number {
+  return sumCentavos(accounts.map(account => account.balanceCentavos));
+}
+
 export interface AccountsOverview {
   /** Cash, bank and e-wallet money. */
   totalCentavos: number;
@@ -25,11 +29,7 @@ export function buildAccountsOverview(accounts: Account[]): AccountsOverview {
   const activeAccounts = accounts.filter(account => !account.isArchived);
   const keys = Object.keys(SECTION_KINDS) as AccountSection['key'][];
   return {
-    totalCentavos: sumCentavos(
-      accounts.map(({kind, balanceCentavos}) =>
-        kind === 'credit' ? 0 : balanceCentavos,
-      ),
-    ),
+    totalCentavos: sumBalances(accounts.filter(({kind}) => kind !== 'credit')),
     owedCentavos: sumCentavos(
       accounts.map(({kind, balanceCentavos}) =>
         kind === 'credit' ? Math.max(-balanceCentavos, 0) : 0,

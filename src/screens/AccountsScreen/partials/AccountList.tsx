@@ -17,7 +17,7 @@ import {usePendingAccountIds} from '../../../hooks/usePendingAccountIds';
 import {getDisplayedBalance} from '../../../utils/accountBalances';
 import {ACCOUNT_ICONS} from '../../../utils/accounts';
 import {formatCentavos} from '../../../utils/money';
-import {buildAccountsOverview} from '../mappers';
+import {buildAccountsOverview, sumBalances} from '../mappers';
 
 function AccountRow({account}: {account: Account}): ReactElement {
   const {t} = useTranslation(['accounts', 'common']);
@@ -25,6 +25,7 @@ function AccountRow({account}: {account: Account}): ReactElement {
   const {spaceId} = useCurrentSpace();
   const isPending = usePendingAccountIds(spaceId).includes(account.id);
   const {state, centavos} = getDisplayedBalance(account);
+  const kindName = t(`kinds.${account.kind}`);
   const isOverdrawn = state === 'overdrawn';
   const activeTone = account.kind === 'cash' ? 'positive' : 'brand';
   const tone = account.isArchived ? 'neutral' : activeTone;
@@ -33,7 +34,7 @@ function AccountRow({account}: {account: Account}): ReactElement {
       icon={ACCOUNT_ICONS[account.kind]}
       iconTone={isOverdrawn ? 'negative' : tone}
       title={account.name}
-      subtitle={t(`kinds.${account.kind}`)}
+      subtitle={kindName === account.name ? undefined : kindName}
       onPress={() =>
         navigation.navigate('AccountDetail', {accountId: account.id})
       }
@@ -86,7 +87,18 @@ export function AccountList({accounts}: {accounts: Account[]}): ReactElement {
       </HeroCard>
       {sections.map(section => (
         <Fragment key={section.key}>
-          <SectionHeader title={t(`sections.${section.key}`)} />
+          <SectionHeader
+            title={t(`sections.${section.key}`)}
+            trailing={
+              section.key !== 'credit' && section.accounts.length > 1 ? (
+                <Amount
+                  size="caption"
+                  color="textMuted"
+                  centavos={sumBalances(section.accounts)}
+                />
+              ) : null
+            }
+          />
           <ListCard>{section.accounts.map(renderRow)}</ListCard>
         </Fragment>
       ))}
