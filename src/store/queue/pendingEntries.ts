@@ -2,7 +2,7 @@ import type {EntrySummary, PersonSummary} from '../../api/generated';
 import type {EntryPreview, QueuedOperation} from './types';
 
 export interface ListedEntry extends EntrySummary {
-  /** True while only this device has the entry, so it has no detail screen. */
+  /** True while only this device has the entry. */
   isPending?: boolean;
 }
 

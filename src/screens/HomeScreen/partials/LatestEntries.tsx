@@ -1,8 +1,4 @@
-import {
-  useNavigation,
-  type NavigationProp,
-  type ParamListBase,
-} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -19,7 +15,7 @@ export function LatestEntries({
   entries: ListedEntry[];
 }): ReactElement {
   const {t} = useTranslation(['home', 'common']);
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const navigation = useNavigation();
   const {canAdd, isGroup, today} = useCurrentSpace();
 
   if (entries.length === 0) {
