@@ -3,12 +3,14 @@ import {createDemoContext} from './createDemoContext';
 import type {DemoContext} from './DemoContext';
 import {loadEntries} from './entries';
 import {loadInvites} from './groups';
+import {loadLoans} from './loans';
 import {loadSpendingLimits} from './spendingLimits';
 
 /** One loader a feature. They run in this order. */
 const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [
   loadEntries,
   loadInvites,
+  loadLoans,
   loadSpendingLimits,
 ];
 

@@ -49,6 +49,8 @@ export function addCacheTags(): void {
       ...Object.fromEntries(
         Object.keys(api.endpoints).map(name => [name, tags]),
       ),
+      // A Personal space's result also lists the user's debts in their groups.
+      getLoans: {providesTags: [ANY_SPACE]},
       getMe: {providesTags: [NO_SPACE]},
     },
   });

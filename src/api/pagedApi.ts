@@ -4,6 +4,8 @@ import {
   type GetAccountHistoryApiResponse,
   type ListActivityApiArg,
   type ListActivityApiResponse,
+  type GetPersonLoansApiArg,
+  type GetPersonLoansApiResponse,
   type ListEntriesApiArg,
   type ListEntriesApiResponse,
 } from './generated';
@@ -20,6 +22,7 @@ export const {
   useActivityPagesInfiniteQuery,
   useEntryPagesInfiniteQuery,
   useAccountHistoryPagesInfiniteQuery,
+  usePersonLoanPagesInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
     activityPages: build.infiniteQuery<
@@ -42,6 +45,17 @@ export const {
       query: ({queryArg: {spaceId, ...filters}, pageParam}) => ({
         url: `/spaces/${spaceId}/entries`,
         params: {...filters, cursor: pageParam},
+      }),
+    }),
+    personLoanPages: build.infiniteQuery<
+      GetPersonLoansApiResponse,
+      Omit<GetPersonLoansApiArg, 'cursor'>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {spaceId, personId, otherPersonId}, pageParam}) => ({
+        url: `/spaces/${spaceId}/people/${personId}/loans`,
+        params: {otherPersonId, cursor: pageParam},
       }),
     }),
     accountHistoryPages: build.infiniteQuery<

@@ -16,6 +16,7 @@ import {entryScreens} from './entryScreens';
 import {historyScreens} from './historyScreens';
 import {homeScreens} from './homeScreens';
 import {linking} from './linking';
+import {loanScreens} from './loanScreens';
 import {profileScreens} from './profileScreens';
 import {reportScreens} from './reportScreens';
 import {navigationRef, RootStack} from './rootStack';
@@ -32,6 +33,7 @@ const signedInScreens = (
     {entryScreens}
     {historyScreens}
     {homeScreens}
+    {loanScreens}
     {profileScreens}
     {reportScreens}
   </>

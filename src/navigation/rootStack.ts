@@ -14,6 +14,7 @@ import type {GroupParamList} from './groupScreens';
 import type {EntryParamList} from './entryScreens';
 import type {HistoryParamList} from './historyScreens';
 import type {HomeParamList} from './homeScreens';
+import type {LoanParamList} from './loanScreens';
 import type {ProfileParamList} from './profileScreens';
 import type {ReportParamList} from './reportScreens';
 import type {SignInParamList} from './signInScreens';
@@ -38,6 +39,7 @@ export type RootStackParamList = MainParamList &
   EntryParamList &
   HistoryParamList &
   HomeParamList &
+  LoanParamList &
   ProfileParamList &
   ReportParamList &
   SignInParamList;

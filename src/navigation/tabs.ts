@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 
 import type {IconName} from '../components/atoms/Icon';
 import {HomeScreen} from '../screens/HomeScreen/HomeScreen';
+import {LoansScreen} from '../screens/LoansScreen/LoansScreen';
 import {ReportsScreen} from '../screens/ReportsScreen/ReportsScreen';
 import type {TabParamList} from './rootStack';
 
@@ -16,6 +17,12 @@ export interface TabDefinition {
 /** The tabs from left to right. */
 export const tabs: TabDefinition[] = [
   {name: 'Home', labelKey: 'home', icon: 'home-variant', component: HomeScreen},
+  {
+    name: 'Loans',
+    labelKey: 'loans',
+    icon: 'hand-coin-outline',
+    component: LoansScreen,
+  },
   {
     name: 'Reports',
     labelKey: 'reports',

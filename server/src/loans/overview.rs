@@ -46,11 +46,15 @@ pub(super) async fn get_loans(
     State(state): State<AppState>,
     member: Member<CanView>,
 ) -> ApiResult<Json<LoanOverview>> {
-    let debts = load_debts(&state.pool, member.space_id).await?;
+    let (debts, people, totals) = tokio::try_join!(
+        load_debts(&state.pool, member.space_id),
+        load_person_summaries(&state.pool, member.space_id),
+        load_loan_totals(&state.pool, member.space_id),
+    )?;
     let builder = PairBuilder {
         member: &member,
         debts: &debts,
-        people: &load_person_summaries(&state.pool, member.space_id).await?,
+        people: &people,
     };
     let (settled_pairs, open_pairs) = builder
         .list_pairs()
@@ -61,7 +65,7 @@ pub(super) async fn get_loans(
         SpaceKind::Group => Vec::new(),
     };
     Ok(Json(LoanOverview {
-        totals: load_loan_totals(&state.pool, member.space_id).await?,
+        totals,
         open_pairs,
         settled_pairs,
         group_pairs,

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {PersonSummary} from '../../api/generated';
 import {nameSchema} from '../../utils/schemas';
+import {normalizeSearchText} from '../../utils/searchText';
 import {Avatar} from '../atoms/Avatar';
 import {Text} from '../atoms/Text';
 import {ListRow} from '../molecules/ListRow';
@@ -20,16 +21,6 @@ export interface PersonPickerSheetProps {
   onClose: () => void;
 }
 
-/** Ignores case, accents and spacing, so "pena" finds "Peña". */
-function normalizeName(name: string): string {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .toLowerCase();
-}
-
 export function PersonPickerSheet({
   people,
   selectedId,
@@ -40,11 +31,13 @@ export function PersonPickerSheet({
 }: PersonPickerSheetProps): ReactElement {
   const {t} = useTranslation('personPicker');
   const [text, setText] = useState('');
-  const search = normalizeName(text);
+  const search = normalizeSearchText(text);
   const matches = people.filter(({name}) =>
-    normalizeName(name).includes(search),
+    normalizeSearchText(name).includes(search),
   );
-  const exactMatch = matches.find(({name}) => normalizeName(name) === search);
+  const exactMatch = matches.find(
+    ({name}) => normalizeSearchText(name) === search,
+  );
   const parsedName =
     search && onAddPerson ? nameSchema.safeParse(text) : undefined;
   const newName = exactMatch ? undefined : parsedName?.data;

@@ -30,6 +30,7 @@ const QUICK_ACTIONS: QuickActionDefinition[] = [
     action: 'receivable',
     route: {name: 'EntryEditor', params: {type: 'receivable'}},
   },
+  {action: 'loan', route: {name: 'LoanEditor'}},
 ];
 
 export function listAvailableQuickActions(

@@ -1,7 +1,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{Fixture, create_named_person};
+use super::Fixture;
 use crate::support::{
     ResponseExt,
     ledger::{collect_values, merge_fields},
@@ -83,7 +83,7 @@ async fn the_next_page_continues_the_running_balance(pool: PgPool) {
 async fn the_page_of_two_people_excludes_their_loans_with_the_space(pool: PgPool) {
     let fixture = Fixture::new(pool).await;
     let ben_id = fixture.ben.person_id;
-    let liza_id = create_named_person(&fixture.space, "Liza").await;
+    let liza_id = fixture.space.create_person("Liza").await;
     fixture.lend_to_ben(150_000).await;
     fixture
         .space

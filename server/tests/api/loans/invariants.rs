@@ -9,7 +9,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{Fixture, create_named_person};
+use super::Fixture;
 use crate::support::{
     ledger::{build_expense, build_sale, merge_fields, parse_id},
     loans::build_debt,
@@ -169,7 +169,7 @@ fn find_outstanding(overview: &Value, lender_id: Option<Uuid>, borrower_id: Opti
 #[sqlx::test]
 async fn outstanding_is_principal_less_repayments_and_profit_never_changes(pool: PgPool) {
     let fixture = Fixture::new(pool).await;
-    let liza_id = create_named_person(&fixture.space, "Liza").await;
+    let liza_id = fixture.space.create_person("Liza").await;
     let parties = [None, Some(fixture.ben.person_id), Some(liza_id)];
     fixture
         .space

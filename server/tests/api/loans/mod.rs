@@ -7,13 +7,11 @@ mod removal;
 mod roles;
 
 use kaha_server::membership::Role;
-use serde_json::{Value, json};
+use serde_json::Value;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{
-    Client, ResponseExt, TestApp, TestSpace, ledger::parse_id, loans::build_debt,
-};
+use crate::support::{Client, TestApp, TestSpace, loans::build_debt};
 
 /// A business with ₱10,000.00 in Cash and the member Ben, who has the Add role.
 struct Fixture {
@@ -64,15 +62,4 @@ impl Fixture {
     async fn get_cash(&self) -> i64 {
         self.space.get_balance(self.cash_id).await
     }
-}
-
-async fn create_named_person(space: &TestSpace, name: &str) -> Uuid {
-    let body = json!({"id": Uuid::new_v4(), "name": name});
-    parse_id(
-        &space
-            .manager
-            .post(&space.path("/people"), &body)
-            .await
-            .assert_success()["id"],
-    )
 }

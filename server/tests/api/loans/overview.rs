@@ -1,7 +1,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{Fixture, create_named_person};
+use super::Fixture;
 use crate::support::{
     ResponseExt,
     ledger::{collect_values, merge_fields},
@@ -11,7 +11,7 @@ use crate::support::{
 #[sqlx::test]
 async fn totals_count_each_person_once_with_their_net_balance(pool: PgPool) {
     let fixture = Fixture::new(pool).await;
-    let marco_id = Some(create_named_person(&fixture.space, "Marco").await);
+    let marco_id = Some(fixture.space.create_person("Marco").await);
     fixture.lend_to_ben(200_000).await;
     fixture.collect_from_ben(30_000).await;
     fixture.borrow_from_ben(50_000).await;
@@ -39,7 +39,7 @@ async fn open_pairs_are_ordered_by_due_date_and_then_by_balance(pool: PgPool) {
         ("Upcoming", 500, Some("2027-04-01")),
         ("Overdue", 100, Some("2027-03-10")),
     ] {
-        let person_id = create_named_person(&fixture.space, name).await;
+        let person_id = fixture.space.create_person(name).await;
         let body = build_debt(None, Some(person_id), None, amount);
         fixture
             .space
@@ -87,7 +87,7 @@ async fn equal_opposite_debts_stay_open_as_one_pair(pool: PgPool) {
 #[sqlx::test]
 async fn personal_lists_only_the_owners_group_debts_and_does_not_total_them(pool: PgPool) {
     let fixture = Fixture::new(pool).await;
-    let liza_id = create_named_person(&fixture.space, "Liza").await;
+    let liza_id = fixture.space.create_person("Liza").await;
     fixture.lend_to_ben(150_000).await;
     fixture
         .space

@@ -3,7 +3,7 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{Fixture, create_named_person};
+use super::Fixture;
 use crate::support::{
     ResponseExt, TestApp,
     ledger::{build_entry, build_line, merge_fields},
@@ -150,7 +150,7 @@ async fn a_covered_expense_leaves_the_space_owing_the_member(pool: PgPool) {
 #[sqlx::test]
 async fn an_invalid_loan_is_refused_at_its_field(pool: PgPool) {
     let fixture = Fixture::new(pool).await;
-    let liza_id = create_named_person(&fixture.space, "Liza").await;
+    let liza_id = fixture.space.create_person("Liza").await;
     let cases = [
         (json!({"borrowerPersonId": null}), "borrowerPersonId"),
         (

@@ -4,7 +4,7 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{Fixture, create_named_person};
+use super::Fixture;
 use crate::support::{ResponseExt, loans::build_debt};
 
 /// Returns the status of Ben's request.
@@ -22,8 +22,8 @@ async fn post_as_ben(
 async fn create_parties(fixture: &Fixture) -> [Option<Uuid>; 4] {
     [
         fixture.ben.person_id,
-        create_named_person(&fixture.space, "Liza").await,
-        create_named_person(&fixture.space, "Marco").await,
+        fixture.space.create_person("Liza").await,
+        fixture.space.create_person("Marco").await,
         fixture.cash_id,
     ]
     .map(Some)
