@@ -1,5 +1,11 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {AccessibilityInfo, Animated, Easing, StyleSheet} from 'react-native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 import {
   animationFunctions,
   Notifier,
@@ -30,7 +36,6 @@ interface SnackbarProps extends SnackbarOptions {
   durationMs: number;
   /** Holds the keyboard's height. */
   offsets: Offsets;
-  hide: () => void;
 }
 
 function CountdownBar({durationMs}: {durationMs: number}): ReactElement {
@@ -63,20 +68,9 @@ function Snackbar({
   action,
   durationMs,
   offsets,
-  hide,
 }: SnackbarProps): ReactElement {
   const inverseScheme = useTheme().scheme === 'dark' ? 'light' : 'dark';
   const {brandSoft} = palettes[inverseScheme].background;
-  const hasActionRun = useRef(false);
-
-  // The button stays pressable during the closing animation.
-  function runActionOnce(): void {
-    if (!hasActionRun.current) {
-      hasActionRun.current = true;
-      hide();
-      action?.onPress();
-    }
-  }
 
   return (
     <ColorSchemeContext value={inverseScheme}>
@@ -94,7 +88,7 @@ function Snackbar({
             <Button
               variant="text"
               label={action.label}
-              onPress={runActionOnce}
+              onPress={action.onPress}
             />
             <CountdownBar durationMs={durationMs} />
           </>
@@ -123,19 +117,42 @@ export function SnackbarHost(): ReactElement {
 
 /** Shows a snackbar in place of the current one. */
 export function showSnackbar({
+  message,
+  action,
   durationMs = DEFAULT_DURATION_MS,
-  ...options
 }: SnackbarOptions): void {
-  AccessibilityInfo.announceForAccessibility(options.message);
-  Notifier.showNotification({
-    Component: Snackbar,
-    componentProps: {...options, durationMs},
-    duration: durationMs,
-  });
-}
+  let hasActionRun = false;
 
-export function hideSnackbar(): void {
-  Notifier.clearQueue(true);
+  // The button stays pressable during the closing animation.
+  function runActionOnce(): void {
+    if (action && !hasActionRun) {
+      hasActionRun = true;
+      notification?.hide();
+      action.onPress();
+    }
+  }
+
+  // VoiceOver sees the library's wrapper as one element and cannot reach the button.
+  async function runActionForVoiceOver(): Promise<void> {
+    if (
+      Platform.OS === 'ios' &&
+      (await AccessibilityInfo.isScreenReaderEnabled())
+    ) {
+      runActionOnce();
+    }
+  }
+
+  AccessibilityInfo.announceForAccessibility(message);
+  const notification = Notifier.showNotification({
+    Component: Snackbar,
+    componentProps: {
+      message,
+      durationMs,
+      action: action && {...action, onPress: runActionOnce},
+    },
+    duration: durationMs,
+    onPress: runActionForVoiceOver,
+  });
 }
 
 const styles = StyleSheet.create({
