@@ -8,10 +8,13 @@ import {ListRow} from '../../components/molecules/ListRow';
 import {PagedList} from '../../components/organisms/PagedList';
 import {StackScreen} from '../../components/templates/StackScreen';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
+import type {RootScreenProps} from '../../navigation/rootStack';
 import {useServices} from '../../services/ServicesContext';
 import {buildActivitySections, type ActivityRow} from './mappers';
 
-export function ActivityScreen(): ReactElement {
+export function ActivityScreen({
+  navigation,
+}: RootScreenProps<'Activity'>): ReactElement {
   const {t} = useTranslation('groups');
   const {spaceId} = useCurrentSpace();
   const {device} = useServices();
@@ -33,6 +36,11 @@ export function ActivityScreen(): ReactElement {
         subtitle={subtitle}
         trailing={
           entry ? <Amount centavos={entry.amountCentavos} /> : undefined
+        }
+        onPress={
+          entry
+            ? () => navigation.navigate('EntryDetail', {entryId: entry.id})
+            : undefined
         }
       />
     );

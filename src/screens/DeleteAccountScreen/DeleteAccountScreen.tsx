@@ -13,10 +13,13 @@ import {SectionHeader} from '../../components/molecules/SectionHeader';
 import {QueryState} from '../../components/organisms/QueryState';
 import {StackScreen} from '../../components/templates/StackScreen';
 import {useSession} from '../../hooks/useSession';
+import type {RootScreenProps} from '../../navigation/rootStack';
 import {GroupOutcomeRow} from './partials/GroupOutcomeRow';
 import {useDeleteAccountScreen} from './useDeleteAccountScreen';
 
-export function DeleteAccountScreen(): ReactElement {
+export function DeleteAccountScreen({
+  navigation,
+}: RootScreenProps<'DeleteAccount'>): ReactElement {
   const {t} = useTranslation('groups');
   const {unsentCount} = useSession();
   const model = useDeleteAccountScreen();
@@ -89,6 +92,7 @@ export function DeleteAccountScreen(): ReactElement {
           iconTone="positive"
           title={t('deletion.exportTitle')}
           subtitle={t('deletion.exportMessage')}
+          onPress={() => navigation.navigate('ExportAll')}
         />
       </ListCard>
       <QueryState

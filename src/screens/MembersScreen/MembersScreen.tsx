@@ -53,12 +53,14 @@ export function MembersScreen({
           nameOnlyPeople={nameOnlyPeople}
           formerMembers={formerMembers}
         />
-        <Button
-          variant="danger"
-          icon="logout"
-          label={t('members.leave')}
-          onPress={leaveGroup}
-        />
+        {members.length > 1 ? (
+          <Button
+            variant="danger"
+            icon="logout"
+            label={t('members.leave')}
+            onPress={leaveGroup}
+          />
+        ) : null}
       </>
     );
   }

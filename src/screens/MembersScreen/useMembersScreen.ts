@@ -49,11 +49,19 @@ export function useMembersScreen(): MembersModel {
     ? [peopleQuery, invitesQuery, requestsQuery]
     : [peopleQuery];
 
+  function refresh(): Promise<unknown> {
+    return Promise.all(activeQueries.map(query => query.refetch()));
+  }
+
   return {
-    peopleQuery,
+    peopleQuery: {
+      ...peopleQuery,
+      error: activeQueries.find(query => query.error)?.error,
+      refetch: refresh,
+    },
     invites: invitesQuery.currentData,
     joinRequests: requestsQuery.currentData ?? [],
-    refresh: () => Promise.all(activeQueries.map(query => query.refetch())),
+    refresh,
     revokeInvite: ({id}) =>
       sendConfirmed(
         {
