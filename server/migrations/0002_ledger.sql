@@ -10,6 +10,7 @@ CREATE TYPE entry_type AS ENUM (
 );
 CREATE TYPE entry_status AS ENUM ('posted', 'open', 'partially_paid', 'paid', 'cancelled', 'reversed');
 CREATE TYPE line_direction AS ENUM ('in', 'out');
+CREATE TYPE frequency AS ENUM ('weekly', 'semimonthly', 'monthly');
 CREATE TYPE quick_action AS ENUM ('sale', 'expense', 'transfer', 'bill', 'receivable', 'loan', 'pay_day');
 
 -- Naming the dictionary makes unaccent independent of search_path, so the result can be indexed.
@@ -120,7 +121,8 @@ CREATE TABLE entries (
     -- repays, so its money goes from the borrower to the lender.
     lender_person_id uuid,
     borrower_person_id uuid,
-    -- The recipient of payroll or a profit share, or the other party of a transfer.
+    -- The recipient of payroll or a profit share, or the other party of a transfer. On a repayment
+    -- it is set only by a deduction from pay, to the payee: reports sum "pay settled" by it.
     person_id uuid,
     -- Set on an adjustment that offsets money which this count already included.
     balance_count_id uuid,

@@ -6,7 +6,10 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{ledger::UnansweredBalanceCount, money::Centavos};
+use crate::{
+    ledger::UnansweredBalanceCount,
+    money::{BasisPoints, Centavos},
+};
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -147,6 +150,24 @@ pub enum ApiError {
         repayment_date: NaiveDate,
         repayment_centavos: Centavos,
     },
+
+    // Pay and profit shares
+    #[error("`startDate` is before {earliest_date}")]
+    #[serde(rename_all = "camelCase")]
+    StartDateTooEarly { earliest_date: NaiveDate },
+    #[error("an ended pay rule cannot be changed")]
+    PayRuleEnded,
+    #[error("`payDate` is already confirmed or skipped, or is not a due pay day of the rule")]
+    PayDayNotDue,
+    #[error("the rule's pay day of {pay_date} must be confirmed or skipped first")]
+    #[serde(rename_all = "camelCase")]
+    EarlierPayDayOpen { pay_date: NaiveDate },
+    #[error("`grossCentavos` differs from the pay that the rule now gives")]
+    #[serde(rename_all = "camelCase")]
+    PayChanged { gross_centavos: Centavos },
+    #[error("the partners' rates do not total 10000 basis points")]
+    #[serde(rename_all = "camelCase")]
+    RateTotalMismatch { total_basis_points: BasisPoints },
 
     // Members and invites
     #[error("the group's last manager cannot leave, be removed or be demoted")]

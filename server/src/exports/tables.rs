@@ -25,5 +25,8 @@ pub const TABLES: &[Table] = &[
     table!("entry_lines"),
     table!("bills"),
     table!("loans_and_repayments"),
+    table!("pay_rules"),
+    table!("pay_days"),
+    table!("profit_shares"),
     table!("spending_limits"),
 ];

@@ -13,6 +13,7 @@ use crate::{
     accounts::store::load_accounts_by_id,
     error::{ApiError, ApiResult},
     money::Centavos,
+    payroll::reopen_pay_days,
     problem::OnConstraint,
 };
 
@@ -50,6 +51,7 @@ impl Posting<'_> {
         let offsets =
             offset_movements(&mut movements, &counts, self.options, &first_original.note)?;
 
+        reopen_pay_days(&mut self.transaction, &original_ids).await?;
         for original_id in original_ids {
             self.insert_mirror(original_id).await?;
         }

@@ -47,7 +47,8 @@ pub struct EntrySummary {
     /// Of a loan, or of the debt that a repayment reduces. Null there means the space.
     #[schema(required)]
     pub borrower: Option<PersonSummary>,
-    /// The recipient of payroll or a profit share, or the other party of a transfer.
+    /// The recipient of payroll or a profit share, or the other party of a transfer. A repayment
+    /// has one only when it is a deduction from that person's pay.
     #[schema(required)]
     pub person: Option<PersonSummary>,
     /// Of a bill or receivable: the sum of its payments.

@@ -10,6 +10,7 @@ use crate::{
     error::{ApiError, ApiResult},
     invites::store::{close_open_invites_for_user, revoke_invites_created_by},
     membership::Role,
+    payroll::end_pay_rules_of_person,
     spaces::store::activate_membership,
 };
 
@@ -106,6 +107,7 @@ pub async fn end_membership(
     )
     .execute(&mut *connection)
     .await?;
+    end_pay_rules_of_person(connection, space_id, person_id, now).await?;
     record_membership_event(connection, space_id, person_id, event, now).await
 }
 

@@ -36,8 +36,11 @@ pub const PERSON_REFERENCES: &[(&str, &str)] = &[
     ("membership_events", "actor_id"),
     ("membership_events", "person_id"),
     ("memberships", "person_id"),
+    ("pay_rules", "edited_by"),
+    ("pay_rules", "person_id"),
     ("people", "edited_by"),
     ("postings", "created_by"),
+    ("profit_share_lines", "person_id"),
     ("quick_actions", "person_id"),
     ("spaces", "edited_by"),
 ];

@@ -12,6 +12,7 @@ use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
+pub use self::store::load_pay_settled;
 use self::{
     cash::{CashFlow, explain_cash_flow},
     profit::{MonthProfit, calculate_profit},
@@ -99,6 +100,15 @@ async fn get_month_report(
     let report = load_month_report(&mut snapshot, member.space_id, month).await?;
     snapshot.commit().await?;
     Ok(Json(report))
+}
+
+pub async fn load_month_profit(
+    connection: &mut PgConnection,
+    space_id: Uuid,
+    month: Month,
+) -> ApiResult<MonthProfit> {
+    let totals = store::load_type_totals(connection, space_id, month, month).await?;
+    Ok(calculate_profit(&totals, month))
 }
 
 /// The figures agree with each other only when `snapshot` is a repeatable-read transaction.

@@ -8,6 +8,7 @@ mod groups;
 mod identity;
 mod ledger;
 mod loans;
+mod pay;
 mod reports;
 
 use std::collections::BTreeSet;
@@ -25,6 +26,7 @@ const EXPECTATIONS: &[Expectations] = &[
     identity::EXPECTATIONS,
     ledger::EXPECTATIONS,
     loans::EXPECTATIONS,
+    pay::EXPECTATIONS,
     reports::EXPECTATIONS,
 ];
 
@@ -33,6 +35,7 @@ async fn create_fixture(app: &TestApp) -> Fixture {
     groups::create_records(app, &mut fixture).await;
     identity::create_records(app, &mut fixture).await;
     ledger::create_records(&mut fixture).await;
+    pay::create_records(&mut fixture).await;
     fixture
 }
 

@@ -5,6 +5,7 @@ pub mod files;
 mod groups;
 pub mod ledger;
 pub mod loans;
+pub mod pay;
 
 pub use app::{TestApp, TestSpace, build_config};
 pub use client::{Client, ResponseExt};
