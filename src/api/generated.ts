@@ -393,6 +393,89 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    previewPayDates: build.query<
+      PreviewPayDatesApiResponse,
+      PreviewPayDatesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/pay-dates`,
+        params: {
+          frequency: queryArg.frequency,
+          startDate: queryArg.startDate,
+          payRuleId: queryArg.payRuleId,
+        },
+      }),
+    }),
+    listPayHistory: build.query<
+      ListPayHistoryApiResponse,
+      ListPayHistoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/pay-history`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createPayRule: build.mutation<
+      CreatePayRuleApiResponse,
+      CreatePayRuleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/pay-rules`,
+        method: "POST",
+        body: queryArg.createPayRuleRequest,
+      }),
+    }),
+    updatePayRule: build.mutation<
+      UpdatePayRuleApiResponse,
+      UpdatePayRuleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/pay-rules/${encodeURIComponent(String(queryArg.payRuleId))}`,
+        method: "PUT",
+        body: queryArg.updatePayRuleRequest,
+      }),
+    }),
+    endPayRule: build.mutation<EndPayRuleApiResponse, EndPayRuleApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/pay-rules/${encodeURIComponent(String(queryArg.payRuleId))}`,
+        method: "DELETE",
+      }),
+    }),
+    confirmPayDay: build.mutation<
+      ConfirmPayDayApiResponse,
+      ConfirmPayDayApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/pay-rules/${encodeURIComponent(String(queryArg.payRuleId))}/confirm`,
+        method: "POST",
+        body: queryArg.confirmPayDayRequest,
+      }),
+    }),
+    restorePayDay: build.mutation<
+      RestorePayDayApiResponse,
+      RestorePayDayApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/pay-rules/${encodeURIComponent(String(queryArg.payRuleId))}/restore`,
+        method: "POST",
+        body: queryArg.payDayRequest,
+      }),
+    }),
+    skipPayDay: build.mutation<SkipPayDayApiResponse, SkipPayDayApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/pay-rules/${encodeURIComponent(String(queryArg.payRuleId))}/skip`,
+        method: "POST",
+        body: queryArg.payDayRequest,
+      }),
+    }),
+    getPayroll: build.query<GetPayrollApiResponse, GetPayrollApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/payroll`,
+      }),
+    }),
     listPeople: build.query<ListPeopleApiResponse, ListPeopleApiArg>({
       query: (queryArg) => ({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/people`,
@@ -430,6 +513,42 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
+      }),
+    }),
+    previewProfitShare: build.query<
+      PreviewProfitShareApiResponse,
+      PreviewProfitShareApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/profit-share-preview`,
+        params: {
+          month: queryArg.month,
+          amountCentavos: queryArg.amountCentavos,
+          accountId: queryArg.accountId,
+          rates: queryArg.rates,
+        },
+      }),
+    }),
+    listProfitShares: build.query<
+      ListProfitSharesApiResponse,
+      ListProfitSharesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/profit-shares`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createProfitShare: build.mutation<
+      CreateProfitShareApiResponse,
+      CreateProfitShareApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/profit-shares`,
+        method: "POST",
+        body: queryArg.createProfitShareRequest,
       }),
     }),
     setQuickActions: build.mutation<
@@ -484,6 +603,17 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           month: queryArg.month,
           language: queryArg.language,
+        },
+      }),
+    }),
+    getShareableProfit: build.query<
+      GetShareableProfitApiResponse,
+      GetShareableProfitApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/shareable-profit`,
+        params: {
+          month: queryArg.month,
         },
       }),
     }),
@@ -798,6 +928,62 @@ export type RemoveMemberApiArg = {
   spaceId: string;
   personId: string;
 };
+export type PreviewPayDatesApiResponse =
+  /** status 200 undefined */ PayDatesPreview;
+export type PreviewPayDatesApiArg = {
+  spaceId: string;
+  frequency: Frequency;
+  startDate: string;
+  /** The rule being changed. Dates up to its last confirmed or skipped pay day are left out. */
+  payRuleId?: string;
+};
+export type ListPayHistoryApiResponse = /** status 200 undefined */ PayHistory;
+export type ListPayHistoryApiArg = {
+  spaceId: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 200, 50 by default. */
+  limit?: number;
+};
+export type CreatePayRuleApiResponse = unknown;
+export type CreatePayRuleApiArg = {
+  spaceId: string;
+  createPayRuleRequest: CreatePayRuleRequest;
+};
+export type UpdatePayRuleApiResponse = unknown;
+export type UpdatePayRuleApiArg = {
+  spaceId: string;
+  payRuleId: string;
+  updatePayRuleRequest: UpdatePayRuleRequest;
+};
+export type EndPayRuleApiResponse = unknown;
+export type EndPayRuleApiArg = {
+  spaceId: string;
+  payRuleId: string;
+};
+export type ConfirmPayDayApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type ConfirmPayDayApiArg = {
+  spaceId: string;
+  payRuleId: string;
+  confirmPayDayRequest: ConfirmPayDayRequest;
+};
+export type RestorePayDayApiResponse = unknown;
+export type RestorePayDayApiArg = {
+  spaceId: string;
+  payRuleId: string;
+  payDayRequest: PayDayRequest;
+};
+export type SkipPayDayApiResponse = unknown;
+export type SkipPayDayApiArg = {
+  spaceId: string;
+  payRuleId: string;
+  payDayRequest: PayDayRequest;
+};
+export type GetPayrollApiResponse = /** status 200 undefined */ Payroll;
+export type GetPayrollApiArg = {
+  spaceId: string;
+};
 export type ListPeopleApiResponse = /** status 200 undefined */ Person[];
 export type ListPeopleApiArg = {
   spaceId: string;
@@ -829,6 +1015,32 @@ export type GetPersonLoansApiArg = {
   limit?: number;
   spaceId: string;
   personId: string;
+};
+export type PreviewProfitShareApiResponse =
+  /** status 200 undefined */ ProfitSharePreview;
+export type PreviewProfitShareApiArg = {
+  spaceId: string;
+  month: string;
+  amountCentavos: number;
+  /** The paying account. */
+  accountId: string;
+  /** Comma-separated basis points, one for each partner, that total 10000. */
+  rates: string;
+};
+export type ListProfitSharesApiResponse =
+  /** status 200 undefined */ ProfitSharePage;
+export type ListProfitSharesApiArg = {
+  spaceId: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 200, 50 by default. */
+  limit?: number;
+};
+export type CreateProfitShareApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CreateProfitShareApiArg = {
+  spaceId: string;
+  createProfitShareRequest: CreateProfitShareRequest;
 };
 export type SetQuickActionsApiResponse =
   /** status 200 undefined */ QuickActions;
@@ -866,6 +1078,13 @@ export type DownloadMonthWorkbookApiArg = {
   /** The language of the file's labels. The default is English. */
   language?: "en" | "fil";
 };
+export type GetShareableProfitApiResponse =
+  /** status 200 undefined */ ShareableProfit;
+export type GetShareableProfitApiArg = {
+  spaceId: string;
+  /** `YYYY-MM`. The default is the space's current month. */
+  month?: string;
+};
 export type ListSpendingLimitsApiResponse =
   /** status 200 In category order */ SpendingLimit[];
 export type ListSpendingLimitsApiArg = {
@@ -901,6 +1120,7 @@ export type UnansweredBalanceCount = {
   accountName: string;
   countDate: string;
 };
+export type BasisPoints = number;
 export type ApiError =
   | {
       code: "malformed_request";
@@ -1035,6 +1255,28 @@ export type ApiError =
       repaymentDate: string;
       repaymentEntryId: string;
       repaymentNote: string;
+    }
+  | {
+      code: "start_date_too_early";
+      earliestDate: string;
+    }
+  | {
+      code: "pay_rule_ended";
+    }
+  | {
+      code: "pay_day_not_due";
+    }
+  | {
+      code: "earlier_pay_day_open";
+      payDate: string;
+    }
+  | {
+      code: "pay_changed";
+      grossCentavos: Centavos;
+    }
+  | {
+      code: "rate_total_mismatch";
+      totalBasisPoints: BasisPoints;
     }
   | {
       code: "last_manager";
@@ -1347,7 +1589,7 @@ export type AccountHistory = {
   nextCursor: string | null;
 };
 export type ActivityEntry = {
-  amountCentavos: number;
+  amountCentavos: Centavos;
   id: string;
   note: string;
 };
@@ -1585,6 +1827,106 @@ export type LoanOverview = {
 export type RoleRequest = {
   role: Role;
 };
+export type PayDatesPreview = {
+  /** How many pay days before today would be due. */
+  overdueCount: number;
+  /** The first three pay dates on or after today. */
+  payDates: string[];
+};
+export type Frequency = "weekly" | "semimonthly" | "monthly";
+export type ClosedPayDay = {
+  deductionCentavos: Centavos;
+  /** The first entry of the posting. Null for a skipped pay day. */
+  entryId: string | null;
+  grossCentavos: Centavos;
+  payDate: string;
+  payRuleId: string;
+  periodStartDate: string;
+  person: PersonSummary;
+};
+export type PayHistory = {
+  items: ClosedPayDay[];
+  nextCursor: string | null;
+};
+export type PayType = "fixed" | "sales_share";
+export type PayTerms = {
+  frequency: Frequency;
+  payType: PayType;
+  /** The first day of the first period. A weekly or monthly rule also pays on it. */
+  startDate: string;
+  /** Centavos for each pay day when `payType` is `fixed`; basis points for `sales_share`. */
+  value: number;
+};
+export type CreatePayRuleRequest = {
+  /** The client id. A retry with the same content adds nothing. */
+  id: string;
+  /** A member or a person with only a name. One person can have several rules. */
+  personId: string;
+  terms: PayTerms;
+};
+export type UpdatePayRuleRequest = {
+  terms: PayTerms;
+  /** The version that the edit is based on. */
+  version: number;
+};
+export type ConfirmPayDayRequest = PostingOptions & {
+  /** Required unless the deduction is the whole pay. */
+  accountId?: string | null;
+  /** The date of the entries: when the money was paid. */
+  date: string;
+  /** 0 up to the lesser of the gross pay and what the person owes the space. */
+  deductionCentavos: Centavos;
+  /** The pay that the caller saw. It is refused when the rule now gives another amount. */
+  grossCentavos: Amount;
+  /** The client id, which becomes the first entry's id. */
+  id: string;
+  note: Note;
+  /** The rule's earliest due pay day. */
+  payDate: string;
+  salesBaseCentavos?: Amount | null;
+};
+export type PayDayRequest = {
+  payDate: string;
+};
+export type SalesBase = {
+  /** Sales of earlier periods that were entered (positive) or reversed (negative) after their
+    pay day. */
+  carriedCentavos: Centavos;
+  /** The net sales dated within the period. */
+  periodCentavos: Centavos;
+  /** The sum of both, but never below zero. */
+  totalCentavos: Centavos;
+};
+export type DuePayDay = {
+  /** What the person owes the space. A deduction is at most the lesser of this and the gross pay. */
+  debtCentavos: Centavos;
+  grossCentavos: Centavos;
+  /** The rule's other due pay days, which wait for this one. */
+  laterPayDates: string[];
+  /** The last day of the period. */
+  payDate: string;
+  payRuleId: string;
+  periodStartDate: string;
+  person: PersonSummary;
+  salesBase: SalesBase | null;
+  terms: PayTerms;
+};
+export type PayRule = {
+  id: string;
+  /** The first pay date after today. */
+  nextPayDate: string | null;
+  person: PersonSummary;
+  terms: PayTerms;
+  version: number;
+};
+export type Payroll = {
+  /** The earliest due pay day of each rule, ended rules included. Oldest first. */
+  duePayDays: DuePayDay[];
+  /** The active rules, by name. */
+  rules: PayRule[];
+  /** The space's current date. */
+  today: string;
+};
 export type PersonKind = "member" | "name_only" | "former_member";
 export type Person = {
   /** An active member's address. Only managers receive it. */
@@ -1628,11 +1970,55 @@ export type PersonLoans = {
   openLoans: LoanItem[];
   pair: LoanPair;
 };
+export type ProfitSharePreview = {
+  /** In the order of `rates`. */
+  payoutsCentavos: Centavos[];
+  /** The money in cash, bank and e-wallet accounts after the share. */
+  remainingBalanceCentavos: Centavos;
+  /** The month's undistributed profit after the share. Negative when the share exceeds it. */
+  remainingProfitCentavos: Centavos;
+};
+export type Month = string;
+export type PartnerPayout = {
+  amountCentavos: Centavos;
+  person: PersonSummary;
+  rateBasisPoints: BasisPoints;
+};
+export type ProfitShare = {
+  amountCentavos: Centavos;
+  date: string;
+  /** Also the id of its first entry. Reversing that entry reverses the whole share. */
+  id: string;
+  isReversed: boolean;
+  /** The month whose profit was shared. */
+  month: Month;
+  payouts: PartnerPayout[];
+};
+export type ProfitSharePage = {
+  items: ProfitShare[];
+  nextCursor: string | null;
+};
+export type PartnerRate = {
+  personId: string;
+  rateBasisPoints: BasisPoints;
+};
+export type CreateProfitShareRequest = PostingOptions & {
+  accountId: string;
+  amountCentavos: Amount;
+  /** The date of the entries: when the money was paid. */
+  date: string;
+  /** The client id, which becomes the id of the share and of its first entry. */
+  id: string;
+  /** The month whose profit is shared. */
+  month: Month;
+  note: Note;
+  /** 1 to 20 different people, whose rates total 100%. */
+  partners: PartnerRate[];
+};
 export type QuickActions = {
   /** Up to 6 distinct actions, in display order. */
   actions: QuickAction[];
 };
-export type Month = string;
 export type MonthProfit = {
   expensesCentavos: Centavos;
   incomeCentavos: Centavos;
@@ -1701,6 +2087,19 @@ export type MonthReport = MonthProfit & {
   profitAfterPaySettledCentavos: Centavos;
   /** Where money went, largest first. The amounts sum to `totalExpensesCentavos`. */
   spending: SpendingShare[];
+};
+export type ShareableProfit = {
+  /** The rates of the latest unreversed share of any month. Empty before the first. */
+  lastSplit: PartnerRate[];
+  month: Month;
+  /** Pay that was deducted to repay loans. It is a cost that `profitCentavos` omits. */
+  paySettledCentavos: Centavos;
+  profitAfterPaySettledCentavos: Centavos;
+  profitCentavos: Centavos;
+  /** The unreversed shares that name this month. */
+  sharedCentavos: Centavos;
+  /** Profit − pay settled − shared. It can be negative. */
+  undistributedCentavos: Centavos;
 };
 export type SetSpendingLimitRequest = {
   limitCentavos: Amount;
@@ -1799,6 +2198,18 @@ export const {
   useCreateLoanMutation,
   useSetMemberRoleMutation,
   useRemoveMemberMutation,
+  usePreviewPayDatesQuery,
+  useLazyPreviewPayDatesQuery,
+  useListPayHistoryQuery,
+  useLazyListPayHistoryQuery,
+  useCreatePayRuleMutation,
+  useUpdatePayRuleMutation,
+  useEndPayRuleMutation,
+  useConfirmPayDayMutation,
+  useRestorePayDayMutation,
+  useSkipPayDayMutation,
+  useGetPayrollQuery,
+  useLazyGetPayrollQuery,
   useListPeopleQuery,
   useLazyListPeopleQuery,
   useCreatePersonMutation,
@@ -1806,6 +2217,11 @@ export const {
   useLinkPersonMutation,
   useGetPersonLoansQuery,
   useLazyGetPersonLoansQuery,
+  usePreviewProfitShareQuery,
+  useLazyPreviewProfitShareQuery,
+  useListProfitSharesQuery,
+  useLazyListProfitSharesQuery,
+  useCreateProfitShareMutation,
   useSetQuickActionsMutation,
   useCreateRepaymentMutation,
   useGetMonthReportQuery,
@@ -1814,6 +2230,8 @@ export const {
   useLazyDownloadMonthPdfQuery,
   useDownloadMonthWorkbookQuery,
   useLazyDownloadMonthWorkbookQuery,
+  useGetShareableProfitQuery,
+  useLazyGetShareableProfitQuery,
   useListSpendingLimitsQuery,
   useLazyListSpendingLimitsQuery,
   useSetSpendingLimitMutation,
