@@ -97,7 +97,7 @@ test('an expense that passes a limit shows a hint until the limit is removed', a
       'This takes Transport ₱50.00 over its ₱300.00 monthly limit.',
     ),
   ).toBeVisible();
-  await page.getByLabel('Note').fill('Taxi');
+  await page.getByLabel('Note', {exact: true}).fill('Taxi');
   await pressButton(page, 'Save expense');
 
   await expect(page.getByText('₱50.00 over the limit')).toBeVisible();

@@ -6,7 +6,7 @@ export async function loadSpendingLimits({
   personal,
 }: DemoContext): Promise<void> {
   const limits = [
-    {space: eatery, category: 'Stock', limitCentavos: 4_000_000},
+    {space: eatery, category: 'Stock', limitCentavos: 5_000_000},
     {space: eatery, category: 'Utilities', limitCentavos: 500_000},
     {space: eatery, category: 'Transport', limitCentavos: 300_000},
     {space: personal, category: 'Transport', limitCentavos: 200_000},

@@ -33,7 +33,7 @@ pub const PROFIT_AFTER_PAY_SETTLED: Label =
     Label("Profit after pay settled", "Tubo matapos ang kaltas");
 pub const CASH_FLOW: Label = Label("How cash changed", "Paano nagbago ang pera");
 pub const OPENING_CASH: Label = Label("Opening cash", "Pera sa simula");
-pub const CLOSING_CASH: Label = Label("Closing cash", "Pera sa katapusan");
+pub const CLOSING_CASH: Label = Label("Closing cash", "Pera sa dulo");
 pub const CASH_BY_KIND: Label = Label("Where the cash is", "Nasaan ang pera");
 pub const SPENDING: Label = Label("Where money went", "Saan napunta ang pera");
 pub const NO_CATEGORY: Label = Label("No category", "Walang kategorya");

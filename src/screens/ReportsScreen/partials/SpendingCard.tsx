@@ -87,5 +87,5 @@ export function SpendingCard({
 const styles = StyleSheet.create({
   center: {position: 'absolute', width: DONUT_SIZE * 0.56},
   row: {minHeight: sizes.touchTarget},
-  percent: {minWidth: 36},
+  percent: {minWidth: 36, flexShrink: 0},
 });
