@@ -2,7 +2,7 @@
 
 use std::{borrow::Cow, io::Write};
 
-use chrono::{DateTime, NaiveDate, Utc};
+use chrono::{DateTime, Datelike, NaiveDate, Utc};
 use chrono_tz::Tz;
 use sqlx::{
     AssertSqlSafe, Column, Executor, PgConnection, Row, SqlSafeStr, Statement, TypeInfo, ValueRef,
@@ -27,7 +27,18 @@ pub fn write_archive(
     output: &mut impl Write,
 ) -> anyhow::Result<()> {
     let mut archive = ZipWriter::new_stream(output);
-    let options = SimpleFileOptions::default().compression_level(Some(1));
+    let today = membership.today;
+    let modified_at = zip::DateTime::from_date_and_time(
+        today.year().try_into()?,
+        today.month().try_into()?,
+        today.day().try_into()?,
+        0,
+        0,
+        0,
+    )?;
+    let options = SimpleFileOptions::default()
+        .compression_level(Some(1))
+        .last_modified_time(modified_at);
     for table in TABLES {
         archive.start_file(table.file_name, options)?;
         archive.write_all(BYTE_ORDER_MARK.as_bytes())?;

@@ -1,3 +1,4 @@
 mod cash;
+mod invariants;
 mod limits;
 mod profit;

@@ -6,6 +6,7 @@ mod groups;
 pub mod ledger;
 pub mod loans;
 pub mod pay;
+pub mod simulation;
 
 pub use app::{TestApp, TestSpace, build_config};
 pub use client::{Client, ResponseExt};
