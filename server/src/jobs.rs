@@ -20,6 +20,14 @@ pub async fn run_jobs(state: &AppState) {
         "delete_expired_invites",
         crate::invites::store::delete_expired_invites(state).await,
     );
+    log_failure(
+        "refresh_expired_reminders",
+        crate::reminders::refresh_expired_reminders(state).await,
+    );
+    log_failure(
+        "delete_old_notifications",
+        crate::notifications::delete_old_notifications(state).await,
+    );
 }
 
 /// A failure does not stop the other jobs, and the next run retries it.

@@ -3,7 +3,7 @@ use std::{env, io, net::SocketAddr, sync::Arc, time::Duration};
 use anyhow::{Context, bail};
 use axum::serve::ListenerExt;
 use kaha_server::{
-    clock::SystemClock, config::Config, jobs, mail::SmtpMailer, router, state::AppState,
+    clock::SystemClock, config::Config, jobs, live, mail::SmtpMailer, router, state::AppState,
 };
 use sqlx::{PgPool, postgres::PgPoolOptions};
 use tokio::net::TcpListener;
@@ -36,6 +36,7 @@ async fn serve_api() -> anyhow::Result<()> {
     tracing::info!(address = %listener.local_addr()?, "listening");
 
     let state = AppState::new(config, pool, Arc::new(SystemClock), Arc::new(mailer))?;
+    live::start_listener(state.clone()).await?;
     let mut scheduler = jobs::start_scheduler(state.clone()).await?;
     let service = router::build_router(state).into_make_service_with_connect_info::<SocketAddr>();
     let listener = listener.tap_io(|stream| {
@@ -67,7 +68,8 @@ fn start_logging() {
 
 async fn open_database(config: &Config) -> anyhow::Result<PgPool> {
     let pool = PgPoolOptions::new()
-        .max_connections(config.database_pool_size.get())
+        // The extra connection is the one that listens for live events.
+        .max_connections(config.database_pool_size.get().saturating_add(1))
         .acquire_timeout(DATABASE_ACQUIRE_TIMEOUT)
         .connect(&config.database_url)
         .await

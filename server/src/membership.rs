@@ -16,6 +16,7 @@ use uuid::Uuid;
 use crate::{
     auth::token::get_bearer_token,
     error::{ApiError, ApiResult},
+    live::{Scope, record_write_scope},
     spaces::{GroupPurpose, SpaceKind},
     state::AppState,
     time_zone::parse_stored_time_zone,
@@ -174,6 +175,7 @@ impl<R: MinimumRole, L: SpaceLocator> FromRequestParts<AppState> for Member<R, L
         let space_id = L::find_space_id(parts, state).await?;
         let membership = Membership::load(state, session_id, space_id).await?;
         membership.require_role(R::ROLE)?;
+        record_write_scope(parts, Scope::Space(membership.space_id), session_id);
         Ok(Self(membership, PhantomData))
     }
 }

@@ -19,6 +19,7 @@ use uuid::Uuid;
 
 use crate::{
     error::{ApiError, ApiResult},
+    live::publish_writes,
     rate_limit::ClientAddress,
     state::AppState,
 };
@@ -29,6 +30,7 @@ const MAX_BODY_BYTES: usize = 64 * 1024;
 pub fn add_middleware(router: Router<AppState>, state: &AppState) -> Router<AppState> {
     router
         .layer(DefaultBodyLimit::max(MAX_BODY_BYTES))
+        .layer(from_fn_with_state(state.clone(), publish_writes))
         .layer(CatchPanicLayer::custom(|_| {
             ApiError::from(anyhow!("the handler panicked")).into_response()
         }))

@@ -3,8 +3,8 @@ use std::sync::Arc;
 use sqlx::PgPool;
 
 use crate::{
-    auth::token::TokenKeys, clock::Clock, config::Config, exports::ExportSlots, mail::Mailer,
-    rate_limit::RateLimits,
+    auth::token::TokenKeys, clock::Clock, config::Config, exports::ExportSlots, live::LiveHub,
+    mail::Mailer, rate_limit::RateLimits,
 };
 
 #[derive(Clone)]
@@ -14,6 +14,7 @@ pub struct AppState {
     pub mailer: Arc<dyn Mailer>,
     pub config: Arc<Config>,
     pub export_slots: ExportSlots,
+    pub live_hub: Arc<LiveHub>,
     pub rate_limits: Arc<RateLimits>,
     pub token_keys: Arc<TokenKeys>,
 }
@@ -30,6 +31,7 @@ impl AppState {
             clock,
             mailer,
             export_slots: ExportSlots::default(),
+            live_hub: Arc::default(),
             rate_limits: Arc::new(RateLimits::new(&config)),
             token_keys: Arc::new(TokenKeys::from_secret(&config.jwt_secret)?),
             config: Arc::new(config),

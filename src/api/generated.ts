@@ -56,6 +56,15 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/join/${encodeURIComponent(String(queryArg.token))}`,
       }),
     }),
+    openLiveSocket: build.query<
+      OpenLiveSocketApiResponse,
+      OpenLiveSocketApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/live`,
+        body: queryArg.liveAuthentication,
+      }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -74,6 +83,9 @@ const injectedRtkApi = api.injectEndpoints({
         method: "PATCH",
         body: queryArg.profileUpdate,
       }),
+    }),
+    getAlerts: build.query<GetAlertsApiResponse, GetAlertsApiArg>({
+      query: () => ({ url: `/me/alerts` }),
     }),
     getDeletionPlan: build.query<
       GetDeletionPlanApiResponse,
@@ -120,6 +132,36 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/me/join-requests/${encodeURIComponent(String(queryArg.joinRequestId))}`,
         method: "DELETE",
+      }),
+    }),
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    markAllNotificationsRead: build.mutation<
+      MarkAllNotificationsReadApiResponse,
+      MarkAllNotificationsReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/notifications/read`,
+        method: "POST",
+        body: queryArg.readMarker,
+      }),
+    }),
+    markNotificationRead: build.mutation<
+      MarkNotificationReadApiResponse,
+      MarkNotificationReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+        method: "POST",
       }),
     }),
     setPhoto: build.mutation<SetPhotoApiResponse, SetPhotoApiArg>({
@@ -391,6 +433,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/members/${encodeURIComponent(String(queryArg.personId))}`,
         method: "DELETE",
+      }),
+    }),
+    setGroupMuted: build.mutation<
+      SetGroupMutedApiResponse,
+      SetGroupMutedApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/mute`,
+        method: "PUT",
+        body: queryArg.muteSetting,
       }),
     }),
     previewPayDates: build.query<
@@ -701,6 +753,10 @@ export type GetInvitePageApiResponse = /** status 200 undefined */ string;
 export type GetInvitePageApiArg = {
   token: string;
 };
+export type OpenLiveSocketApiResponse = unknown;
+export type OpenLiveSocketApiArg = {
+  liveAuthentication: LiveAuthentication;
+};
 export type GetMeApiResponse = /** status 200 undefined */ User;
 export type GetMeApiArg = void;
 export type DeleteMeApiResponse = unknown;
@@ -712,6 +768,8 @@ export type UpdateMeApiResponse = /** status 200 undefined */ User;
 export type UpdateMeApiArg = {
   profileUpdate: ProfileUpdate;
 };
+export type GetAlertsApiResponse = /** status 200 undefined */ Alerts;
+export type GetAlertsApiArg = void;
 export type GetDeletionPlanApiResponse =
   /** status 200 undefined */ GroupDeletionPlan[];
 export type GetDeletionPlanApiArg = void;
@@ -735,6 +793,20 @@ export type GetOwnJoinRequestApiArg = {
 export type WithdrawJoinRequestApiResponse = unknown;
 export type WithdrawJoinRequestApiArg = {
   joinRequestId: string;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 undefined */ InboxPage;
+export type ListNotificationsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+};
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = {
+  readMarker: ReadMarker;
+};
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
 };
 export type SetPhotoApiResponse = /** status 200 undefined */ User;
 export type SetPhotoApiArg = {
@@ -927,6 +999,11 @@ export type RemoveMemberApiResponse = unknown;
 export type RemoveMemberApiArg = {
   spaceId: string;
   personId: string;
+};
+export type SetGroupMutedApiResponse = unknown;
+export type SetGroupMutedApiArg = {
+  spaceId: string;
+  muteSetting: MuteSetting;
 };
 export type PreviewPayDatesApiResponse =
   /** status 200 undefined */ PayDatesPreview;
@@ -1458,12 +1535,117 @@ export type Acceptance =
       joinRequestId: string;
       outcome: "requested";
     };
+export type LiveEvent =
+  | {
+      type: "stale";
+    }
+  | {
+      spaceId: string;
+      type: "space_changed";
+    }
+  | {
+      type: "heartbeat";
+    };
+export type LiveAuthentication = {
+  token: string;
+};
 export type Nickname = string;
 export type TimeZoneName = string;
 export type ProfileUpdate = {
   language?: Language | null;
   nickname?: Nickname | null;
   timeZone?: TimeZoneName | null;
+};
+export type JoinRequestStatus = "pending" | "approved" | "denied";
+export type Role = "view" | "add" | "manage";
+export type ReminderKind =
+  | "bill"
+  | "receivable"
+  | "loan_to_pay"
+  | "loan_to_collect"
+  | "pay_day"
+  | "club_contribution";
+export type Reminder = {
+  amountCentavos: Centavos | null;
+  dueDate: string;
+  /** The bill, receivable or loan. */
+  entryId: string | null;
+  /** 09:00 on `dueDate` in the recipient's time zone. */
+  fireAt: string;
+  /** Null in Personal. */
+  groupName: string | null;
+  /** Stable for a recipient, subject and due date. Once sent, it is also the notification's id. */
+  id: string;
+  kind: ReminderKind;
+  note: string | null;
+  /** The other party of a loan, or who is to be paid. Null for the recipient and the space. */
+  personName: string | null;
+  spaceId: string;
+};
+export type InboxSubject =
+  | {
+      amountCentavos: Centavos;
+      author: PersonSummary;
+      entryId: string;
+      entryType: EntryType;
+      isReversal: boolean;
+      kind: "entry";
+      note: string;
+    }
+  | {
+      inviteId: string;
+      inviterName: string;
+      kind: "invitation";
+    }
+  | {
+      kind: "invite_accepted";
+      person: PersonSummary;
+    }
+  | {
+      email: string;
+      joinRequestId: string;
+      kind: "join_request";
+      name: string;
+      status: JoinRequestStatus;
+      suggestedRole: Role;
+    }
+  | {
+      kind: "join_approved";
+    }
+  | {
+      joinRequestId: string;
+      kind: "join_denied";
+    }
+  | {
+      kind: "reminder";
+      reminder: Reminder;
+    };
+export type InboxItem = {
+  createdAt: string;
+  /** Null in Personal. */
+  groupName: string | null;
+  id: string;
+  isRead: boolean;
+  /** Grows with each notification. */
+  sequence: number;
+  /** Null when the reader is not a member: for an invitation and a denied request. */
+  spaceId: string | null;
+  subject: InboxSubject;
+};
+export type Alert = {
+  /** The author's person id for entries, and the item's id otherwise. */
+  id: string;
+  itemCount: number;
+  latestItem: InboxItem;
+};
+export type Alerts = {
+  /** The newest 100 unread notifications as alerts, newest first. */
+  alerts: Alert[];
+  mutedSpaceIds: string[];
+  /** At most 100. */
+  unreadCount: number;
+  /** The nearest 50, soonest first. */
+  upcomingReminders: Reminder[];
 };
 export type GroupOutcome = "leave" | "needs_successor" | "delete";
 export type GroupDeletionPlan = {
@@ -1487,11 +1669,18 @@ export type Invitations = {
   /** The caller's requests that wait for a manager. */
   joinRequests: WaitingJoinRequest[];
 };
-export type JoinRequestStatus = "pending" | "approved" | "denied";
 export type OwnJoinRequest = {
   /** Set once the request is approved. */
   spaceId: string | null;
   status: JoinRequestStatus;
+};
+export type InboxPage = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type ReadMarker = {
+  /** The `sequence` of the newest notification that the user has seen. Later ones stay unread. */
+  throughSequence: number;
 };
 export type PhotoUpload = {
   /** A JPEG, PNG or WebP file of at most 8 MiB and 16 megapixels. */
@@ -1500,7 +1689,6 @@ export type PhotoUpload = {
 export type Jpeg = Blob;
 export type SpaceKind = "personal" | "group";
 export type GroupPurpose = "business" | "family" | "friends" | "savings_club";
-export type Role = "view" | "add" | "manage";
 export type Space = {
   id: string;
   kind: SpaceKind;
@@ -1827,6 +2015,9 @@ export type LoanOverview = {
 export type RoleRequest = {
   role: Role;
 };
+export type MuteSetting = {
+  isMuted: boolean;
+};
 export type PayDatesPreview = {
   /** How many pay days before today would be due. */
   overdueCount: number;
@@ -2136,10 +2327,14 @@ export const {
   useAcceptInviteMutation,
   useGetInvitePageQuery,
   useLazyGetInvitePageQuery,
+  useOpenLiveSocketQuery,
+  useLazyOpenLiveSocketQuery,
   useGetMeQuery,
   useLazyGetMeQuery,
   useDeleteMeMutation,
   useUpdateMeMutation,
+  useGetAlertsQuery,
+  useLazyGetAlertsQuery,
   useGetDeletionPlanQuery,
   useLazyGetDeletionPlanQuery,
   useListInvitationsQuery,
@@ -2149,6 +2344,10 @@ export const {
   useGetOwnJoinRequestQuery,
   useLazyGetOwnJoinRequestQuery,
   useWithdrawJoinRequestMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
   useSetPhotoMutation,
   useDeletePhotoMutation,
   useGetPhotoQuery,
@@ -2198,6 +2397,7 @@ export const {
   useCreateLoanMutation,
   useSetMemberRoleMutation,
   useRemoveMemberMutation,
+  useSetGroupMutedMutation,
   usePreviewPayDatesQuery,
   useLazyPreviewPayDatesQuery,
   useListPayHistoryQuery,

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::token::get_bearer_token;
 use crate::{
     error::{ApiError, ApiResult},
+    live::{Scope, record_write_scope},
     state::AppState,
 };
 
@@ -36,7 +37,9 @@ impl FromRequestParts<AppState> for CurrentUser {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        Self::from_token(state, get_bearer_token(&parts.headers)?).await
+        let user = Self::from_token(state, get_bearer_token(&parts.headers)?).await?;
+        record_write_scope(parts, Scope::User(user.id), user.session_id);
+        Ok(user)
     }
 }
 

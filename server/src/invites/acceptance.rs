@@ -19,6 +19,7 @@ use crate::{
         lifecycle::{NewMember, start_membership},
         store::find_active_person_id,
     },
+    notifications::causes::notify_invite_accepted,
     state::AppState,
     users::store::{load_user, lock_user},
 };
@@ -129,6 +130,7 @@ pub(super) async fn redeem_invite(
         )
         .execute(&mut *transaction)
         .await?;
+        notify_invite_accepted(&mut transaction, invite.id, now).await?;
         Acceptance::Joined { space_id }
     };
     transaction.commit().await?;

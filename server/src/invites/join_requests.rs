@@ -15,6 +15,7 @@ use crate::{
         store::begin_locked_transaction,
     },
     membership::{CanManage, Member, Membership, Role},
+    notifications::causes::{notify_join_decision, notify_join_request},
     state::AppState,
 };
 
@@ -60,8 +61,9 @@ pub(super) async fn insert_join_request(
         invite.role as Role,
         now,
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
+    notify_join_request(connection, id).await?;
     Ok(id)
 }
 
@@ -155,6 +157,7 @@ async fn decide_join_request(
         };
         start_membership(&mut transaction, member, manager.now).await?;
     }
+    notify_join_decision(&mut transaction, join_request_id, manager.now).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -17,6 +17,7 @@ use crate::{
     extract::{Json, Path},
     members::store::begin_locked_transaction,
     membership::{CanManage, Member, Membership, Role},
+    notifications::causes::notify_invitations,
     state::AppState,
     text::EmailAddress,
 };
@@ -119,6 +120,9 @@ pub async fn create_invite(
         expires_at: member.now + INVITE_LIFETIME,
     };
     insert_invite(&mut transaction, &member, &invite, &token).await?;
+    if let Some(email) = &invite.email {
+        notify_invitations(&mut transaction, email).await?;
+    }
     transaction.commit().await?;
     Ok(Json(invite))
 }

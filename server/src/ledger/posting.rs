@@ -18,6 +18,7 @@ use super::{
 use crate::{
     error::{ApiError, ApiResult},
     membership::Membership,
+    notifications::causes::notify_entry,
 };
 
 /// The result of every save that moves or owes money.
@@ -182,6 +183,9 @@ impl Posting<'_> {
         let entries =
             load_entry_summaries(&mut self.transaction, self.member.space_id, &self.entry_ids)
                 .await?;
+        if let Some(entry) = entries.first() {
+            notify_entry(&mut self.transaction, self.member, entry.id).await?;
+        }
         self.transaction.commit().await?;
         Ok(PostingResponse {
             id: self.id,

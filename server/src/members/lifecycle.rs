@@ -10,6 +10,7 @@ use crate::{
     error::{ApiError, ApiResult},
     invites::store::{close_open_invites_for_user, revoke_invites_created_by},
     membership::Role,
+    notifications::causes::delete_member_notifications,
     payroll::end_pay_rules_of_person,
     spaces::store::activate_membership,
 };
@@ -98,6 +99,7 @@ pub async fn end_membership(
     if load_role(connection, space_id, person_id).await? == Role::Manage {
         withdraw_manager_rights(connection, space_id, person_id).await?;
     }
+    delete_member_notifications(connection, space_id, person_id).await?;
     sqlx::query!(
         "UPDATE memberships SET status = 'removed', removed_at = $3
          WHERE space_id = $1 AND person_id = $2",

@@ -42,6 +42,7 @@ pub const PERSON_REFERENCES: &[(&str, &str)] = &[
     ("postings", "created_by"),
     ("profit_share_lines", "person_id"),
     ("quick_actions", "person_id"),
+    ("reminders", "person_id"),
     ("spaces", "edited_by"),
 ];
 

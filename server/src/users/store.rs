@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::{Language, User, build_photo_url};
 use crate::{
     error::{ApiError, ApiResult},
+    notifications::causes::notify_invitations,
     spaces::store::{NewSpace, insert_space},
     text::EmailAddress,
     time_zone::parse_stored_time_zone,
@@ -38,6 +39,7 @@ pub async fn insert_user(
         time_zone,
     };
     insert_space(connection, &personal_space, now).await?;
+    notify_invitations(connection, email.as_str()).await?;
     Ok(user_id)
 }
 

@@ -13,6 +13,7 @@ mod join_requests;
 mod ledger;
 mod loans;
 mod members;
+mod notifications;
 mod operation;
 mod people;
 mod process;

@@ -8,6 +8,7 @@ mod groups;
 mod identity;
 mod ledger;
 mod loans;
+mod notifications;
 mod pay;
 mod reports;
 
@@ -26,6 +27,7 @@ const EXPECTATIONS: &[Expectations] = &[
     identity::EXPECTATIONS,
     ledger::EXPECTATIONS,
     loans::EXPECTATIONS,
+    notifications::EXPECTATIONS,
     pay::EXPECTATIONS,
     reports::EXPECTATIONS,
 ];
@@ -35,6 +37,7 @@ async fn create_fixture(app: &TestApp) -> Fixture {
     groups::create_records(app, &mut fixture).await;
     identity::create_records(app, &mut fixture).await;
     ledger::create_records(&mut fixture).await;
+    notifications::create_records(&mut fixture).await;
     pay::create_records(&mut fixture).await;
     fixture
 }
