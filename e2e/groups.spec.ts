@@ -7,12 +7,9 @@ import {
 } from '../dev/builders';
 import type {Inbox} from '../dev/Inbox';
 import {createEmailAddress, expect, test} from './support/fixtures';
+import {tapButton} from './support/tapButton';
 
 const INVITE_LINK_PATTERN = /http\S+\/join\/[\w-]+/;
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name}).last().click();
-}
 
 async function openMenuItem(page: Page, name: string): Promise<void> {
   await tapButton(page, 'Menu');

@@ -2,10 +2,7 @@ import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import {createGroup, getInviteToken} from '../../dev/builders';
 import {expect, test} from '../support/screenshotFixtures';
-
-function tapButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name}).last().click();
-}
+import {tapButton} from '../support/tapButton';
 
 async function openMenuItem(
   page: Page,
@@ -41,7 +38,7 @@ test('members', async ({page, phone, demo, t, capture}) => {
   await capture('members-end');
 
   await tapButton(page, t('groups:activity.title'));
-  await expect(page.getByText(/Marco .* Manage/)).toBeAttached();
+  await expect(page.getByText(/Role: Manage/)).toBeAttached();
   await capture('activity');
   await tapButton(page, t('common:back'));
   await tapButton(page, t('groups:settings.title'));

@@ -9,6 +9,7 @@ use super::plan::{GroupDeletionPlan, GroupOutcome, load_deletion_plan};
 use crate::{
     activity::MembershipEvent,
     auth::session::CurrentUser,
+    comma_separated::CommaSeparated,
     error::{ApiError, ApiResult},
     extract::Query,
     members::{
@@ -24,7 +25,9 @@ use crate::{
 #[into_params(parameter_in = Query)]
 pub struct DeleteMeQuery {
     /// Comma-separated person ids: one candidate for each group that needs a successor.
-    successor_ids: Option<String>,
+    #[serde(default)]
+    #[param(value_type = Option<String>)]
+    successor_ids: CommaSeparated<Uuid>,
 }
 
 /// Delete the caller's account
@@ -38,14 +41,7 @@ pub async fn delete_me(
     user: CurrentUser,
     Query(query): Query<DeleteMeQuery>,
 ) -> ApiResult<StatusCode> {
-    let successor_ids = (query
-        .successor_ids
-        .unwrap_or_default()
-        .split_terminator(','))
-    .map(Uuid::try_parse)
-    .collect::<Result<Vec<_>, _>>()
-    .map_err(|error| ApiError::invalid_field("successorIds", error.to_string()))?;
-
+    let CommaSeparated(successor_ids) = query.successor_ids;
     let mut transaction = state.pool.begin().await?;
     // The user lock blocks new memberships. Spaces are locked in id order to avoid deadlocks.
     let email = sqlx::query_scalar!("SELECT email FROM users WHERE id = $1 FOR UPDATE", user.id)

@@ -89,6 +89,24 @@ async fn a_correction_and_a_reversed_posting_are_logged_once_each(pool: PgPool) 
 }
 
 #[sqlx::test]
+async fn a_cancellation_is_read_from_the_entry(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let group = app.create_group().await;
+    group.create_entry(&build_entry("bill", 90_000, &[])).await;
+
+    sqlx::query("UPDATE entries SET cancelled_by = created_by, cancelled_at = created_at")
+        .execute(&app.pool)
+        .await
+        .unwrap();
+
+    let events = &group.get_json("/activity").await["events"];
+    assert_eq!(
+        select_fields(events, &["kind", "actor/name", "entry/amountCentavos"]),
+        json!([["entry_cancelled", "Maria", 90_000]])
+    );
+}
+
+#[sqlx::test]
 async fn pages_split_events_of_one_instant_without_a_gap(pool: PgPool) {
     let app = TestApp::new(pool);
     let group = app.create_group().await;

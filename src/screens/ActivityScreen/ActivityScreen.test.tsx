@@ -35,9 +35,8 @@ test('each event says who did what and when, by day', async () => {
   await renderApp({space: addSpace(), route: {name: 'Activity'}});
 
   await screen.findByText('Marco reversed an entry');
-  expect(
-    screen.getByText('Marco changed Ana’s role to View'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Marco changed Ana’s role')).toBeOnTheScreen();
+  expect(screen.getByText(/Role: View$/)).toBeOnTheScreen();
   expect(screen.getByText('Today, Mar 15')).toBeOnTheScreen();
   expect(screen.getByText('Yesterday, Mar 14')).toBeOnTheScreen();
 });

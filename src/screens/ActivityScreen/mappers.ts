@@ -28,20 +28,21 @@ const APPEARANCES: Record<ActivityKind, {icon: IconName; tone: Tone}> = {
 
 function toActivityRow(event: ActivityEvent): ActivityRow {
   const {id, kind, actor, person, role, entry, occurredAt} = event;
-  const names = {
-    actor: actor.name,
-    person: person?.name,
-    role: role && i18n.t(`groups:roles.${role}.name`),
-  };
-  const detail =
-    kind === 'joined'
-      ? i18n.t('groups:activity.admittedBy', names)
-      : entry?.note;
+  const names = {actor: actor.name, person: person?.name};
+  const details = [
+    formatTime(occurredAt),
+    role &&
+      i18n.t('groups:activity.role', {
+        role: i18n.t(`groups:roles.${role}.name`),
+      }),
+    kind === 'joined' && i18n.t('groups:activity.admittedBy', names),
+    entry?.note,
+  ];
   return {
     id,
     ...APPEARANCES[kind],
     title: i18n.t(`groups:activity.kinds.${kind}`, names),
-    subtitle: [formatTime(occurredAt), detail].filter(Boolean).join(' · '),
+    subtitle: details.filter(Boolean).join(' · '),
     event,
   };
 }

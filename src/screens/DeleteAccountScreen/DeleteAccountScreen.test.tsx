@@ -57,7 +57,7 @@ test('a group with no successor is marked', async () => {
 
   await screen.findByText('Choose who will manage each group after you.');
   expect(
-    screen.getByText('You’re the only manager. Choose the next one.'),
+    screen.getByText('Choose who manages Family after you.'),
   ).toBeOnTheScreen();
 });
 

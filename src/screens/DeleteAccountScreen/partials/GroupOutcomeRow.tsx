@@ -20,7 +20,7 @@ export function GroupOutcomeRow({
   showsError,
 }: GroupOutcomeRowProps): ReactElement {
   const {t} = useTranslation('groups');
-  const description = t(`deletion.outcomes.${outcome}`);
+  const description = t(`deletion.outcomes.${outcome}`, {name});
   if (outcome !== 'needs_successor') {
     const isDeleted = outcome === 'delete';
     return (
