@@ -14,6 +14,8 @@ export interface EntryEditorParams {
   /** Limits the type chips, as a Fix Funds sub-entry does. */
   typeChoices?: EditorType[];
   prefill?: Partial<EntryFormValues>;
+  /** Asks before closing even an unchanged form, because `prefill` replaces a reversed entry. */
+  isReentry?: boolean;
   /** The id of the refused entry that the form corrects. */
   postingId?: string;
 }

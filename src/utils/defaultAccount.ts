@@ -14,7 +14,10 @@ export function findDefaultAccountId(
   ): Account[] {
     return entries
       .filter(
-        entry => types.includes(entry.type) && entry.reversedEntryId === null,
+        entry =>
+          types.includes(entry.type) &&
+          !entry.reversedEntryId &&
+          !entry.parentEntryId,
       )
       .flatMap(
         ({lines}) =>

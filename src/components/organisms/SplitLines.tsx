@@ -102,7 +102,8 @@ export function SplitLines({
         <ChipRow wrap>
           <Chip
             icon="plus"
-            label={t('split.addAccount')}
+            label={t('split.account')}
+            accessibilityLabel={t('split.addAccount')}
             onPress={() => setPicker({kind: 'account', index: lines.length})}
           />
           {cover ? (

@@ -1,8 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
+import {spacing} from '../../constants/dimensions';
 import {findSplitMismatch, type SplitLine} from '../../utils/payment';
-import {Banner} from '../molecules/Banner';
+import {Icon} from '../atoms/Icon';
+import {Row} from '../atoms/Row';
+import {Text} from '../atoms/Text';
 
 interface SplitStatusProps {
   lines: SplitLine[];
@@ -22,9 +26,24 @@ export function SplitStatus({
     return null;
   }
   const mismatch = findSplitMismatch(lines, amountCentavos);
-  return mismatch ? (
-    <Banner tone={isSaveBlocked ? 'negative' : 'warning'} message={mismatch} />
-  ) : (
-    <Banner tone="positive" message={t('split.complete')} />
+  const mismatchColor = isSaveBlocked ? 'negative' : 'warning';
+  const color = mismatch ? mismatchColor : 'accent';
+  return (
+    <Row gap="sm" style={styles.row}>
+      <Icon
+        name={mismatch ? 'alert-circle-outline' : 'check-circle-outline'}
+        size={20}
+        color={color}
+      />
+      <Text
+        role={color === 'negative' ? 'alert' : undefined}
+        aria-live="polite"
+        variant="control"
+        color={color}>
+        {mismatch ?? t('split.complete')}
+      </Text>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({row: {paddingVertical: spacing.xs}});

@@ -32,7 +32,7 @@ export interface EntryEditor {
 
 export function useEntryEditorScreen(
   initialType: EditorType,
-  {prefill, postingId}: EntryEditorParams,
+  {prefill, postingId, isReentry}: EntryEditorParams,
 ): EntryEditor {
   const {spaceId, today} = useCurrentSpace();
   const {accounts} = useAccounts(spaceId);
@@ -45,14 +45,13 @@ export function useEntryEditorScreen(
     resolver: zodResolver(createEntrySchema(today)),
   });
   const {control, formState, getValues, setValue} = form;
-  const type = useWatch({control, name: 'type'});
+  const [type, payment] = useWatch({control, name: ['type', 'payment']});
   const categories = useEntryCategories(type);
 
   // Until the user chooses an account, the selection follows the type and a first account.
   const defaultAccountId = useDefaultAccountId(type);
-  const isPaymentChosen =
-    prefill?.payment !== undefined ||
-    formState.touchedFields.payment !== undefined;
+  const isPaymentTouched = formState.touchedFields.payment !== undefined;
+  const isPaymentChosen = isPaymentTouched || prefill?.payment !== undefined;
   useEffect(() => {
     if (!isPaymentChosen) {
       setValue('payment', createPayment(defaultAccountId));
@@ -60,27 +59,26 @@ export function useEntryEditorScreen(
   }, [defaultAccountId, isPaymentChosen, setValue]);
 
   const {amount, note, counterparty, dueDate} = formState.dirtyFields;
+  const isSplitEdited = isPaymentTouched && payment.splitLines.length > 0;
   const posting = usePosting({
     form,
     postingId,
     // Browsing types, accounts and categories loses nothing worth a question.
-    isDirty: Boolean(amount || note || counterparty || dueDate),
+    isDirty: Boolean(
+      amount || note || counterparty || dueDate || isSplitEdited || isReentry,
+    ),
     canSplit: true,
     onMoveFunds: move =>
       setValue(
         'payment',
-        moveFunds(
-          getValues('payment'),
-          parseAmountOrZero(getValues('amount')),
-          move,
-        ),
+        moveFunds(payment, parseAmountOrZero(getValues('amount')), move),
       ),
   });
 
   function changeType(nextType: EditorType): void {
     if (nextType !== type) {
       setValue('type', nextType);
-      setValue('payment', adaptPayment(getValues('payment'), nextType));
+      setValue('payment', adaptPayment(payment, nextType));
       form.clearErrors();
     }
   }

@@ -35,7 +35,11 @@ export function EntryActions({
         date: entry.date,
         dueDate: entry.dueDate,
       };
-      navigation.navigate('EntryEditor', {...copyParams, prefill});
+      navigation.navigate('EntryEditor', {
+        ...copyParams,
+        prefill,
+        isReentry: true,
+      });
     }
   }
 
