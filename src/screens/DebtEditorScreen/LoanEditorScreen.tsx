@@ -1,13 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {Chip} from '../../components/atoms/Chip';
+import {ChipRow} from '../../components/molecules/ChipRow';
 import {ListCard} from '../../components/molecules/ListCard';
-import {SegmentedControl} from '../../components/molecules/SegmentedControl';
 import {FormPersonField} from '../../components/organisms/FormPersonField';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {usePeople} from '../../hooks/usePeople';
 import type {RootScreenProps} from '../../navigation/rootStack';
 import type {DebtKind} from './debtForm';
+import {listKindOptions} from './mappers';
 import {DebtAmountCard} from './partials/DebtAmountCard';
 import {DebtDetailFields} from './partials/DebtDetailFields';
 import {DebtFormScreen} from './partials/DebtFormScreen';
@@ -30,9 +32,6 @@ export function LoanEditorScreen({
     requiredPersonId: canManage ? undefined : space.personId,
   });
   const {form, values} = editor;
-  const kinds: DebtKind[] = isGroup
-    ? ['lend', 'borrow', 'between']
-    : ['lend', 'borrow'];
   const personFieldProps = {
     control: form.control,
     people,
@@ -49,12 +48,16 @@ export function LoanEditorScreen({
       editor={editor}
       title={t('newLoan')}
       saveLabel={t('form.save')}>
-      <SegmentedControl
-        label={t('form.kind')}
-        options={kinds.map(kind => ({value: kind, label: t(`form.${kind}`)}))}
-        value={values.kind}
-        onChange={changeKind}
-      />
+      <ChipRow label={t('form.kind')} wrap>
+        {listKindOptions(space).map(({kind, label}) => (
+          <Chip
+            key={kind}
+            label={label}
+            selected={kind === values.kind}
+            onPress={() => changeKind(kind)}
+          />
+        ))}
+      </ChipRow>
       <DebtAmountCard editor={editor} autoFocus={!params?.prefill?.amount} />
       <ListCard>
         {values.kind === 'between' ? (

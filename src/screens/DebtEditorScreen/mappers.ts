@@ -11,6 +11,7 @@ import {
 import {
   describeDebt,
   describeResult,
+  getSpaceNoun,
   type DebtParties,
 } from '../../utils/loanWording';
 import {formatCentavos, sumCentavos} from '../../utils/money';
@@ -20,6 +21,7 @@ import {
   toPartyIds,
   type DebtEntryType,
   type DebtFormValues,
+  type DebtKind,
   type ValidDebt,
 } from './debtForm';
 
@@ -27,6 +29,22 @@ const ROUTES = {
   loan: {endpoint: 'createLoan', screen: 'LoanEditor'},
   repayment: {endpoint: 'createRepayment', screen: 'RepaymentEditor'},
 } as const;
+
+export function listKindOptions({
+  purpose,
+}: Space): {kind: DebtKind; label: string}[] {
+  return purpose
+    ? (['lend', 'borrow', 'between'] as const).map(kind => ({
+        kind,
+        label: i18n.t(`loans:form.groupKinds.${kind}`, {
+          space: getSpaceNoun(purpose),
+        }),
+      }))
+    : (['lend', 'borrow'] as const).map(kind => ({
+        kind,
+        label: i18n.t(`loans:form.personalKinds.${kind}`),
+      }));
+}
 
 export function findParties(
   {lenderPersonId, borrowerPersonId}: DebtPartyIds,

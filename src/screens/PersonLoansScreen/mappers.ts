@@ -68,7 +68,7 @@ export function describeBalance(
     : i18n.t('loans:person.nothingLeft');
 }
 
-/** "May 10 · from Cash · ₱3,000.00 left". */
+/** "May 10 · from Cash"; with `viewpoint`, it also names the debt. */
 export function describeHistoryItem(
   item: LoanItem,
   today: CalendarDate,
@@ -84,7 +84,7 @@ export function describeHistoryItem(
   return [
     formatRelativeDate(item.entry.date, today),
     account,
-    describeBalance(item, viewpoint),
+    viewpoint && describeDebt(item.entry, viewpoint),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -19,6 +19,7 @@ export function TotalsCard({totals, labels}: TotalsCardProps): ReactElement {
     <HeroCard>
       <Row gap="md" align="flex-end">
         <Stat
+          size="large"
           fill
           label={labels.owedToSpace}
           labelColor="accent"
@@ -29,6 +30,7 @@ export function TotalsCard({totals, labels}: TotalsCardProps): ReactElement {
           style={[styles.separator, {backgroundColor: colors.onBrandMuted}]}
         />
         <Stat
+          size="large"
           fill
           label={labels.owedBySpace}
           centavos={totals.owedBySpaceCentavos}

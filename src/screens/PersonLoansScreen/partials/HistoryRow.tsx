@@ -5,6 +5,7 @@ import {Amount} from '../../../components/atoms/Amount';
 import {Avatar} from '../../../components/atoms/Avatar';
 import {Badge} from '../../../components/atoms/Badge';
 import {IconTile} from '../../../components/atoms/IconTile';
+import {Text} from '../../../components/atoms/Text';
 import {ListRow} from '../../../components/molecules/ListRow';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 import {
@@ -13,7 +14,12 @@ import {
   isVoided,
 } from '../../../utils/entryTypes';
 import {formatCentavos} from '../../../utils/money';
-import {describeHistoryItem, getKindName, type HistoryItem} from '../mappers';
+import {
+  describeBalance,
+  describeHistoryItem,
+  getKindName,
+  type HistoryItem,
+} from '../mappers';
 
 const AUTHOR_AVATAR_SIZE = 18;
 
@@ -35,6 +41,7 @@ export function HistoryRow({
   const isReversed = isVoided(entry);
   const reducesDebt = entry.type === 'repayment' && !isReversed;
   const badge = findEntryBadge(entry);
+  const balance = describeBalance(item);
   const subtitle = describeHistoryItem(
     item,
     today,
@@ -53,6 +60,7 @@ export function HistoryRow({
         formatCentavos(entry.amountCentavos),
         badge?.label,
         subtitle,
+        balance,
         t('person.recordedBy', {name: entry.author.name}),
       ]
         .filter(Boolean)
@@ -77,6 +85,11 @@ export function HistoryRow({
             color={reducesDebt ? 'positive' : undefined}
             struck={isReversed}
           />
+          {balance ? (
+            <Text variant="label" color="textMuted" align="right">
+              {balance}
+            </Text>
+          ) : null}
           {badge ? <Badge {...badge} /> : null}
         </>
       }
