@@ -48,7 +48,7 @@ export function LoanEditorScreen({
       editor={editor}
       title={t('newLoan')}
       saveLabel={t('form.save')}>
-      <ChipRow label={t('form.kind')} wrap>
+      <ChipRow label={t('form.kind')}>
         {listKindOptions(space).map(({kind, label}) => (
           <Chip
             key={kind}

@@ -11,7 +11,6 @@ import {
 import {
   describeDebt,
   describeResult,
-  getSpaceNoun,
   type DebtParties,
 } from '../../utils/loanWording';
 import {formatCentavos, sumCentavos} from '../../utils/money';
@@ -36,9 +35,7 @@ export function listKindOptions({
   return purpose
     ? (['lend', 'borrow', 'between'] as const).map(kind => ({
         kind,
-        label: i18n.t(`loans:form.groupKinds.${kind}`, {
-          space: getSpaceNoun(purpose),
-        }),
+        label: i18n.t(`loans:form.groupKinds.${kind}`),
       }))
     : (['lend', 'borrow'] as const).map(kind => ({
         kind,
