@@ -1,22 +1,32 @@
 import {AppRegistry} from 'react-native';
 import {App} from '../src/App';
+import {LiveSocket} from '../src/services/LiveSocket';
 import type {Services} from '../src/services/Services';
 import {API_PROXY_PATH} from './previewSettings';
 import {device} from './standIns/device';
 import {fileSharer} from './standIns/fileSharer';
 import {networkMonitor} from './standIns/networkMonitor';
+import {
+  notificationPresenter,
+  reminderScheduler,
+} from './standIns/notifications';
 import {photoPicker} from './standIns/photoPicker';
 import {qrScanner} from './standIns/qrScanner';
 import {storage} from './standIns/storage';
 import {tokenStore} from './standIns/tokenStore';
 
+const apiUrl = `${location.origin}${API_PROXY_PATH}`;
+
 const services: Services = {
-  apiUrl: `${location.origin}${API_PROXY_PATH}`,
+  apiUrl,
   device,
   fileSharer,
   networkMonitor,
+  notificationPresenter,
   photoPicker,
+  pushGateway: new LiveSocket(apiUrl, networkMonitor),
   qrScanner,
+  reminderScheduler,
   storage,
   tokenStore,
 };

@@ -10,3 +10,14 @@ export const TOKEN_STORAGE_KEY = 'preview.token';
 export const CAMERA_PERMISSION_STORAGE_KEY = 'preview.cameraPermission';
 
 export const SCANNER_INPUT_LABEL = 'Text of the QR code';
+
+/** Set this localStorage key to `denied` to preview refused notifications. */
+export const NOTIFICATION_PERMISSION_STORAGE_KEY =
+  'preview.notificationPermission';
+
+export const DISPLAYED_NOTIFICATIONS_STORAGE_KEY = 'preview.notifications';
+
+export const SCHEDULED_REMINDERS_STORAGE_KEY = 'preview.reminders';
+
+/** Holds a notification's target, which the next start opens as if it had been pressed. */
+export const PRESSED_NOTIFICATION_STORAGE_KEY = 'preview.pressedNotification';

@@ -7,6 +7,7 @@ import {OverlayProvider} from './components/organisms/OverlayProvider';
 import {RenderErrorScreen} from './components/templates/RenderErrorScreen';
 import {PresentationProvider} from './PresentationProvider';
 import {RootNavigator} from './navigation/RootNavigator';
+import {NotificationSync} from './notifications/NotificationSync';
 import type {Services} from './services/Services';
 import {ServicesContext} from './services/ServicesContext';
 import {StoreProvider} from './store/StoreProvider';
@@ -18,6 +19,7 @@ export function App({services}: {services: Services}): ReactElement {
         <ServicesContext value={services}>
           <StoreProvider>
             <PresentationProvider>
+              <NotificationSync />
               <ErrorBoundary FallbackComponent={RenderErrorScreen}>
                 <OverlayProvider>
                   <RootNavigator />

@@ -4,6 +4,7 @@ import type {DemoContext} from './DemoContext';
 import {loadEntries} from './entries';
 import {loadInvites} from './groups';
 import {loadLoans} from './loans';
+import {loadNotifications} from './notifications';
 import {loadSpendingLimits} from './spendingLimits';
 
 /** One loader a feature. They run in this order. */
@@ -12,6 +13,7 @@ const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [
   loadInvites,
   loadLoans,
   loadSpendingLimits,
+  loadNotifications,
 ];
 
 /** Fills an empty server through its public API. */

@@ -4,10 +4,16 @@ import {
   API_PROXY_PATH,
   APP_KEY_PREFIX,
   CAMERA_PERMISSION_STORAGE_KEY,
+  DISPLAYED_NOTIFICATIONS_STORAGE_KEY,
+  NOTIFICATION_PERMISSION_STORAGE_KEY,
+  PRESSED_NOTIFICATION_STORAGE_KEY,
   SCANNER_INPUT_LABEL,
+  SCHEDULED_REMINDERS_STORAGE_KEY,
   TOKEN_STORAGE_KEY,
 } from '../../dev/previewSettings';
 import type {SignedInUser} from '../../dev/signUp';
+import type {SystemNotification} from '../../src/services/NotificationPresenter';
+import type {ScheduledReminder} from '../../src/services/ReminderScheduler';
 import {SESSION_ITEM, type StoredSession} from '../../src/store/storageItems';
 import {stack} from './stack';
 
@@ -113,6 +119,37 @@ export class Phone {
     await this.page.evaluate(
       key => localStorage.setItem(key, 'denied'),
       CAMERA_PERMISSION_STORAGE_KEY,
+    );
+  }
+
+  async denyNotificationPermission(): Promise<void> {
+    await this.page.evaluate(
+      key => localStorage.setItem(key, 'denied'),
+      NOTIFICATION_PERMISSION_STORAGE_KEY,
+    );
+  }
+
+  listNotifications(): Promise<SystemNotification[]> {
+    return this.readList(DISPLAYED_NOTIFICATIONS_STORAGE_KEY);
+  }
+
+  listScheduledReminders(): Promise<ScheduledReminder[]> {
+    return this.readList(SCHEDULED_REMINDERS_STORAGE_KEY);
+  }
+
+  /** Starts the app as a press on `notification` does when the app is closed. */
+  async startFromNotification({target}: SystemNotification): Promise<void> {
+    await this.page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [PRESSED_NOTIFICATION_STORAGE_KEY, JSON.stringify(target)],
+    );
+    await this.restartApp();
+  }
+
+  private readList<Item>(storageKey: string): Promise<Item[]> {
+    return this.page.evaluate(
+      key => JSON.parse(localStorage.getItem(key) ?? '[]'),
+      storageKey,
     );
   }
 }

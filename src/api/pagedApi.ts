@@ -8,6 +8,7 @@ import {
   type GetPersonLoansApiResponse,
   type ListEntriesApiArg,
   type ListEntriesApiResponse,
+  type ListNotificationsApiResponse,
 } from './generated';
 
 type Cursor = string | null;
@@ -23,6 +24,7 @@ export const {
   useEntryPagesInfiniteQuery,
   useAccountHistoryPagesInfiniteQuery,
   usePersonLoanPagesInfiniteQuery,
+  useInboxPagesInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
     activityPages: build.infiniteQuery<
@@ -36,6 +38,15 @@ export const {
         params: {cursor: pageParam},
       }),
     }),
+    inboxPages: build.infiniteQuery<ListNotificationsApiResponse, void, Cursor>(
+      {
+        infiniteQueryOptions,
+        query: ({pageParam}) => ({
+          url: '/me/notifications',
+          params: {cursor: pageParam},
+        }),
+      },
+    ),
     entryPages: build.infiniteQuery<
       ListEntriesApiResponse,
       Omit<ListEntriesApiArg, 'cursor'>,

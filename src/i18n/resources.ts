@@ -8,6 +8,7 @@ import enErrors from './locales/en/errors.json';
 import enGroups from './locales/en/groups.json';
 import enHistory from './locales/en/history.json';
 import enHome from './locales/en/home.json';
+import enInbox from './locales/en/inbox.json';
 import enLoans from './locales/en/loans.json';
 import enNavigation from './locales/en/navigation.json';
 import enNeedsAttention from './locales/en/needsAttention.json';
@@ -27,6 +28,7 @@ import filErrors from './locales/fil/errors.json';
 import filGroups from './locales/fil/groups.json';
 import filHistory from './locales/fil/history.json';
 import filHome from './locales/fil/home.json';
+import filInbox from './locales/fil/inbox.json';
 import filLoans from './locales/fil/loans.json';
 import filNavigation from './locales/fil/navigation.json';
 import filNeedsAttention from './locales/fil/needsAttention.json';
@@ -50,6 +52,7 @@ export const resources = {
     groups: enGroups,
     history: enHistory,
     home: enHome,
+    inbox: enInbox,
     loans: enLoans,
     navigation: enNavigation,
     needsAttention: enNeedsAttention,
@@ -71,6 +74,7 @@ export const resources = {
     groups: filGroups,
     history: filHistory,
     home: filHome,
+    inbox: filInbox,
     loans: filLoans,
     navigation: filNavigation,
     needsAttention: filNeedsAttention,

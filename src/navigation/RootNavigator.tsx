@@ -15,6 +15,7 @@ import {groupScreens, inviteLinkScreen} from './groupScreens';
 import {entryScreens} from './entryScreens';
 import {historyScreens} from './historyScreens';
 import {homeScreens} from './homeScreens';
+import {inboxScreens} from './inboxScreens';
 import {linking} from './linking';
 import {loanScreens} from './loanScreens';
 import {profileScreens} from './profileScreens';
@@ -33,6 +34,7 @@ const signedInScreens = (
     {entryScreens}
     {historyScreens}
     {homeScreens}
+    {inboxScreens}
     {loanScreens}
     {profileScreens}
     {reportScreens}

@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import type {TabParamList} from './rootStack';
 import {TabBar} from './TabBar';
 import {tabs} from './tabs';
+import {useNotificationPresses} from './useNotificationPresses';
 import {usePendingInvite} from './usePendingInvite';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -16,6 +17,7 @@ function renderTabBar({state}: BottomTabBarProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  useNotificationPresses();
   usePendingInvite();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>

@@ -4,6 +4,7 @@ import {Row} from '../components/atoms/Row';
 import {Text} from '../components/atoms/Text';
 import {Screen, type ScreenContentProps} from '../components/templates/Screen';
 import {sizes} from '../constants/dimensions';
+import {InboxButton} from './InboxButton';
 import {MenuButton} from './MenuButton';
 import {SpaceChips} from './SpaceChips';
 
@@ -26,6 +27,7 @@ export function TabScreen({
             <Text fill role="heading" variant="title" numberOfLines={1}>
               {title}
             </Text>
+            <InboxButton />
             <MenuButton />
           </Row>
           <SpaceChips />

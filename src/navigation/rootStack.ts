@@ -14,6 +14,7 @@ import type {GroupParamList} from './groupScreens';
 import type {EntryParamList} from './entryScreens';
 import type {HistoryParamList} from './historyScreens';
 import type {HomeParamList} from './homeScreens';
+import type {InboxParamList} from './inboxScreens';
 import type {LoanParamList} from './loanScreens';
 import type {ProfileParamList} from './profileScreens';
 import type {ReportParamList} from './reportScreens';
@@ -39,6 +40,7 @@ export type RootStackParamList = MainParamList &
   EntryParamList &
   HistoryParamList &
   HomeParamList &
+  InboxParamList &
   LoanParamList &
   ProfileParamList &
   ReportParamList &

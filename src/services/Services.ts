@@ -2,8 +2,11 @@ import type {Device} from './Device';
 import type {FileSharer} from './FileSharer';
 import type {KeyValueStorage} from './KeyValueStorage';
 import type {NetworkMonitor} from './NetworkMonitor';
+import type {NotificationPresenter} from './NotificationPresenter';
 import type {PhotoPicker} from './PhotoPicker';
+import type {PushGateway} from './PushGateway';
 import type {QrScanner} from './QrScanner';
+import type {ReminderScheduler} from './ReminderScheduler';
 import type {TokenStore} from './TokenStore';
 
 /** Everything that the app needs from its platform. The entry point provides it. */
@@ -13,8 +16,11 @@ export interface Services {
   device: Device;
   fileSharer: FileSharer;
   networkMonitor: NetworkMonitor;
+  notificationPresenter: NotificationPresenter;
   photoPicker: PhotoPicker;
+  pushGateway: PushGateway;
   qrScanner: QrScanner;
+  reminderScheduler: ReminderScheduler;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
 }

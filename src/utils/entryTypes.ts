@@ -53,10 +53,14 @@ export function getEntryIcon(entry: EntrySummary): IconName {
   return (entry.category?.icon as IconName) ?? ENTRY_TYPE_ICONS[entry.type];
 }
 
+export function getEntryTypeTone(type: EntryType): Tone {
+  return ENTRY_TYPE_TONES[type] ?? 'brand';
+}
+
 export function getEntryTone(entry: EntrySummary): Tone {
   return isVoided(entry) || entry.reversedEntryId
     ? 'neutral'
-    : (ENTRY_TYPE_TONES[entry.type] ?? 'brand');
+    : getEntryTypeTone(entry.type);
 }
 
 /** Negative for money out. An entry that moves no money keeps its plain amount. */

@@ -2,8 +2,11 @@ import type {Services} from '../../src/services/Services';
 import {FakeDevice} from './FakeDevice';
 import {FakeFileSharer} from './FakeFileSharer';
 import {FakeNetworkMonitor} from './FakeNetworkMonitor';
+import {FakeNotificationPresenter} from './FakeNotificationPresenter';
 import {FakePhotoPicker} from './FakePhotoPicker';
+import {FakePushGateway} from './FakePushGateway';
 import {FakeQrScanner} from './FakeQrScanner';
+import {FakeReminderScheduler} from './FakeReminderScheduler';
 import {FakeStorage} from './FakeStorage';
 import {FakeTokenStore} from './FakeTokenStore';
 
@@ -17,8 +20,11 @@ export function createFakeServices() {
     device: new FakeDevice(),
     fileSharer: new FakeFileSharer(),
     networkMonitor: new FakeNetworkMonitor(),
+    notificationPresenter: new FakeNotificationPresenter(),
     photoPicker: new FakePhotoPicker(),
+    pushGateway: new FakePushGateway(),
     qrScanner: new FakeQrScanner(),
+    reminderScheduler: new FakeReminderScheduler(),
     storage: new FakeStorage(),
     tokenStore: new FakeTokenStore(),
   } satisfies Services;

@@ -10,10 +10,11 @@ import {
 import {groupHandlers} from './handlers/groups';
 import {identityHandlers} from './handlers/identity';
 import {ledgerHandlers} from './handlers/ledger';
+import {notificationHandlers} from './handlers/notifications';
 import {reportHandlers} from './handlers/reports';
 
 /** The in-memory server. It stores and returns records; the real server's tests cover the rules. */
-export const server = setupServer(...groupHandlers, ...identityHandlers, ...ledgerHandlers, ...reportHandlers);
+export const server = setupServer(...groupHandlers, ...identityHandlers, ...ledgerHandlers, ...notificationHandlers, ...reportHandlers);
 
 /** Replaces the endpoint's handler until the end of the test. */
 export function mockEndpoint<Name extends EndpointName>(

@@ -3,7 +3,8 @@ import type {IconName} from '../../components/atoms/Icon';
 import type {PagedSection} from '../../components/organisms/PagedList';
 import type {Tone} from '../../constants/colors';
 import {i18n} from '../../i18n/i18n';
-import {formatDateWithDay, formatTime, getToday} from '../../utils/dates';
+import {formatTime} from '../../utils/dates';
+import {buildDaySections} from '../../utils/daySections';
 
 export interface ActivityRow {
   id: string;
@@ -52,18 +53,9 @@ export function buildActivitySections(
   events: ActivityEvent[],
   timeZone: string,
 ): PagedSection<ActivityRow>[] {
-  const today = getToday(timeZone);
-  const rowsByDate = new Map<string, ActivityRow[]>();
-  for (const event of events) {
-    const date = getToday(timeZone, new Date(event.occurredAt));
-    rowsByDate.set(date, [
-      ...(rowsByDate.get(date) ?? []),
-      toActivityRow(event),
-    ]);
-  }
-  return [...rowsByDate].map(([date, data]) => ({
-    key: date,
-    title: formatDateWithDay(date, today),
-    data,
-  }));
+  return buildDaySections(
+    events.map(toActivityRow),
+    row => row.event.occurredAt,
+    timeZone,
+  );
 }

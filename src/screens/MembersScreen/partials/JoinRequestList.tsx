@@ -1,24 +1,16 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  useApproveJoinRequestMutation,
-  useDenyJoinRequestMutation,
-  type JoinRequest,
-} from '../../../api/generated';
+import type {JoinRequest} from '../../../api/generated';
 import {Avatar} from '../../../components/atoms/Avatar';
-import {Button} from '../../../components/atoms/Button';
 import {Card} from '../../../components/atoms/Card';
 import {Column} from '../../../components/atoms/Column';
 import {Row} from '../../../components/atoms/Row';
 import {Text} from '../../../components/atoms/Text';
-import {RequestButton} from '../../../components/molecules/RequestButton';
 import {SectionHeader} from '../../../components/molecules/SectionHeader';
-import {Sheet} from '../../../components/organisms/Sheet';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
-import {useConfirmedRequest} from '../useConfirmedRequest';
-import {useSheetTarget, type SheetControl} from '../useSheetTarget';
-import {RolePicker} from './RolePicker';
+import {useSheetTarget} from '../useSheetTarget';
+import {ApprovalSheet, DecisionButtons} from './JoinRequestDecision';
 
 function JoinRequestCard({
   request,
@@ -27,22 +19,8 @@ function JoinRequestCard({
   request: JoinRequest;
   onApprove: () => void;
 }): ReactElement {
-  const {t} = useTranslation('groups');
   const {spaceId} = useCurrentSpace();
-  const sendConfirmed = useConfirmedRequest();
-  const [denyRequest, {isLoading}] = useDenyJoinRequestMutation();
-  const {id, name, email} = request;
-
-  function confirmDeny(): void {
-    sendConfirmed(
-      {
-        title: t('requests.denyTitle', {name}),
-        message: t('requests.denyMessage'),
-        confirmLabel: t('requests.deny'),
-      },
-      () => denyRequest({spaceId, joinRequestId: id}),
-    );
-  }
+  const {name, email} = request;
 
   return (
     <Card gap="md">
@@ -55,63 +33,12 @@ function JoinRequestCard({
           </Text>
         </Column>
       </Row>
-      <Row gap="md">
-        <Button
-          fill
-          variant="secondary"
-          size="small"
-          label={t('requests.deny')}
-          accessibilityLabel={t('requests.denyNamed', {name})}
-          loading={isLoading}
-          onPress={confirmDeny}
-        />
-        <Button
-          fill
-          size="small"
-          label={t('requests.approve')}
-          accessibilityLabel={t('requests.approveNamed', {name})}
-          onPress={onApprove}
-        />
-      </Row>
+      <DecisionButtons
+        spaceId={spaceId}
+        request={request}
+        onApprove={onApprove}
+      />
     </Card>
-  );
-}
-
-function ApprovalSheet({
-  request,
-  ...sheetProps
-}: SheetControl & {request: JoinRequest}): ReactElement {
-  const {t} = useTranslation('groups');
-  const {spaceId} = useCurrentSpace();
-  const [approveRequest, {error, isLoading}] = useApproveJoinRequestMutation();
-  const [role, setRole] = useState(request.suggestedRole);
-
-  async function approve(): Promise<void> {
-    const result = await approveRequest({
-      spaceId,
-      joinRequestId: request.id,
-      approval: {role},
-    });
-    if (!result.error) {
-      sheetProps.onClose();
-    }
-  }
-
-  return (
-    <Sheet
-      {...sheetProps}
-      title={t('requests.roleTitle', {name: request.name})}
-      message={request.email}
-      footer={
-        <RequestButton
-          label={t('requests.admit')}
-          loading={isLoading}
-          error={error}
-          onPress={approve}
-        />
-      }>
-      <RolePicker value={role} onChange={setRole} />
-    </Sheet>
   );
 }
 
@@ -121,6 +48,7 @@ export function JoinRequestList({
   joinRequests: JoinRequest[];
 }): ReactElement {
   const {t} = useTranslation('groups');
+  const {spaceId} = useCurrentSpace();
   const sheet = useSheetTarget<JoinRequest>();
   return (
     <>
@@ -138,6 +66,7 @@ export function JoinRequestList({
         <ApprovalSheet
           key={sheet.key}
           {...sheet.control}
+          spaceId={spaceId}
           request={sheet.target}
         />
       ) : null}
