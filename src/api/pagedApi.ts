@@ -8,7 +8,14 @@ import {
   type GetPersonLoansApiResponse,
   type ListEntriesApiArg,
   type ListEntriesApiResponse,
+<<<<<<< Updated upstream
   type ListNotificationsApiResponse,
+=======
+  type ListPayHistoryApiArg,
+  type ListPayHistoryApiResponse,
+  type ListProfitSharesApiArg,
+  type ListProfitSharesApiResponse,
+>>>>>>> Stashed changes
 } from './generated';
 
 type Cursor = string | null;
@@ -24,7 +31,12 @@ export const {
   useEntryPagesInfiniteQuery,
   useAccountHistoryPagesInfiniteQuery,
   usePersonLoanPagesInfiniteQuery,
+<<<<<<< Updated upstream
   useInboxPagesInfiniteQuery,
+=======
+  usePayHistoryPagesInfiniteQuery,
+  useProfitSharePagesInfiniteQuery,
+>>>>>>> Stashed changes
 } = api.injectEndpoints({
   endpoints: build => ({
     activityPages: build.infiniteQuery<
@@ -77,6 +89,28 @@ export const {
       infiniteQueryOptions,
       query: ({queryArg: {spaceId, accountId}, pageParam}) => ({
         url: `/spaces/${spaceId}/accounts/${accountId}/history`,
+        params: {cursor: pageParam},
+      }),
+    }),
+    payHistoryPages: build.infiniteQuery<
+      ListPayHistoryApiResponse,
+      Omit<ListPayHistoryApiArg, 'cursor'>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {spaceId}, pageParam}) => ({
+        url: `/spaces/${spaceId}/pay-history`,
+        params: {cursor: pageParam},
+      }),
+    }),
+    profitSharePages: build.infiniteQuery<
+      ListProfitSharesApiResponse,
+      Omit<ListProfitSharesApiArg, 'cursor'>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {spaceId}, pageParam}) => ({
+        url: `/spaces/${spaceId}/profit-shares`,
         params: {cursor: pageParam},
       }),
     }),

@@ -12,9 +12,11 @@ import enInbox from './locales/en/inbox.json';
 import enLoans from './locales/en/loans.json';
 import enNavigation from './locales/en/navigation.json';
 import enNeedsAttention from './locales/en/needsAttention.json';
+import enPay from './locales/en/pay.json';
 import enPersonPicker from './locales/en/personPicker.json';
 import enPosting from './locales/en/posting.json';
 import enProfile from './locales/en/profile.json';
+import enProfitShare from './locales/en/profitShare.json';
 import enReports from './locales/en/reports.json';
 import enSignIn from './locales/en/signIn.json';
 import enValidation from './locales/en/validation.json';
@@ -32,9 +34,11 @@ import filInbox from './locales/fil/inbox.json';
 import filLoans from './locales/fil/loans.json';
 import filNavigation from './locales/fil/navigation.json';
 import filNeedsAttention from './locales/fil/needsAttention.json';
+import filPay from './locales/fil/pay.json';
 import filPersonPicker from './locales/fil/personPicker.json';
 import filPosting from './locales/fil/posting.json';
 import filProfile from './locales/fil/profile.json';
+import filProfitShare from './locales/fil/profitShare.json';
 import filReports from './locales/fil/reports.json';
 import filSignIn from './locales/fil/signIn.json';
 import filValidation from './locales/fil/validation.json';
@@ -56,9 +60,11 @@ export const resources = {
     loans: enLoans,
     navigation: enNavigation,
     needsAttention: enNeedsAttention,
+    pay: enPay,
     personPicker: enPersonPicker,
     posting: enPosting,
     profile: enProfile,
+    profitShare: enProfitShare,
     reports: enReports,
     signIn: enSignIn,
     validation: enValidation,
@@ -78,9 +84,11 @@ export const resources = {
     loans: filLoans,
     navigation: filNavigation,
     needsAttention: filNeedsAttention,
+    pay: filPay,
     personPicker: filPersonPicker,
     posting: filPosting,
     profile: filProfile,
+    profitShare: filProfitShare,
     reports: filReports,
     signIn: filSignIn,
     validation: filValidation,

@@ -18,6 +18,7 @@ import {homeScreens} from './homeScreens';
 import {inboxScreens} from './inboxScreens';
 import {linking} from './linking';
 import {loanScreens} from './loanScreens';
+import {payScreens} from './payScreens';
 import {profileScreens} from './profileScreens';
 import {reportScreens} from './reportScreens';
 import {navigationRef, RootStack} from './rootStack';
@@ -36,6 +37,7 @@ const signedInScreens = (
     {homeScreens}
     {inboxScreens}
     {loanScreens}
+    {payScreens}
     {profileScreens}
     {reportScreens}
   </>

@@ -28,6 +28,18 @@ export const menuItems: MenuItem[] = [
     route: 'Members',
     isAvailable: ({isGroup}) => isGroup,
   },
+  {
+    labelKey: 'pay',
+    icon: 'calendar-check-outline',
+    route: 'TeamPay',
+    isAvailable: ({isGroup}) => isGroup,
+  },
+  {
+    labelKey: 'profitShare',
+    icon: 'chart-pie-outline',
+    route: 'ProfitShares',
+    isAvailable: ({isGroup}) => isGroup,
+  },
   {labelKey: 'categories', icon: 'shape-outline', route: 'Categories'},
   {
     labelKey: 'quickActions',

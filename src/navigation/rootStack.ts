@@ -16,6 +16,7 @@ import type {HistoryParamList} from './historyScreens';
 import type {HomeParamList} from './homeScreens';
 import type {InboxParamList} from './inboxScreens';
 import type {LoanParamList} from './loanScreens';
+import type {PayParamList} from './payScreens';
 import type {ProfileParamList} from './profileScreens';
 import type {ReportParamList} from './reportScreens';
 import type {SignInParamList} from './signInScreens';
@@ -42,6 +43,7 @@ export type RootStackParamList = MainParamList &
   HomeParamList &
   InboxParamList &
   LoanParamList &
+  PayParamList &
   ProfileParamList &
   ReportParamList &
   SignInParamList;

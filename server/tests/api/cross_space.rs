@@ -10,6 +10,7 @@ use uuid::Uuid;
 use crate::support::{
     TestApp, TestSpace,
     ledger::{TODAY, build_entry, build_expense, build_sale, build_transfer, merge_fields},
+    pay::{build_fixed_terms, build_profit_share},
 };
 
 #[derive(Clone, Copy)]
@@ -21,6 +22,7 @@ struct RecordIds {
     member: Uuid,
     invite: Uuid,
     join_request: Uuid,
+    pay_rule: Uuid,
 }
 
 impl RecordIds {
@@ -29,6 +31,9 @@ impl RecordIds {
         let requester = app.create_user(&format!("{nickname} Junior")).await;
         Self {
             account,
+            pay_rule: space
+                .create_pay_rule(space.manager.person_id, &build_pay_terms())
+                .await,
             category: space.find_category_id("Stock").await,
             entry: space.create_entry(&build_expense(account, 100)).await,
             person: space.create_person("Jun").await,
@@ -59,6 +64,7 @@ impl RecordIds {
             member,
             invite,
             join_request,
+            pay_rule,
         ] = std::array::from_fn(|_| Uuid::new_v4());
         Self {
             account,
@@ -68,8 +74,20 @@ impl RecordIds {
             member,
             invite,
             join_request,
+            pay_rule,
         }
     }
+}
+
+fn build_pay_terms() -> Value {
+    build_fixed_terms(100, "weekly", TODAY)
+}
+
+fn build_pay_confirmation(account_id: Uuid) -> Value {
+    json!({
+        "id": Uuid::new_v4(), "payDate": TODAY, "date": TODAY, "grossCentavos": 100,
+        "deductionCentavos": 0, "accountId": account_id, "note": "Pay",
+    })
 }
 
 /// A method, a path within the space and a body.
@@ -84,10 +102,26 @@ fn build_path_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
         member,
         invite,
         join_request,
+        pay_rule,
     } = other;
     let edit = json!({"version": 1, "name": "New", "note": "New", "icon": "tag", "isArchived": false, "role": "view"});
     let correction = json!({"id": Uuid::new_v4(), "actualBalanceCentavos": 1, "reason": "Count"});
+    let rule_path = format!("/pay-rules/{pay_rule}");
+    let pay_day = build_pay_confirmation(own.account);
     vec![
+        (
+            Method::PUT,
+            rule_path.clone(),
+            json!({"version": 1, "terms": build_pay_terms()}),
+        ),
+        (Method::DELETE, rule_path.clone(), Value::Null),
+        (
+            Method::POST,
+            format!("{rule_path}/confirm"),
+            pay_day.clone(),
+        ),
+        (Method::POST, format!("{rule_path}/skip"), pay_day.clone()),
+        (Method::POST, format!("{rule_path}/restore"), pay_day),
         (Method::PUT, format!("/accounts/{account}"), edit.clone()),
         (
             Method::POST,
@@ -137,6 +171,22 @@ fn build_body_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
     let category = json!({"categoryId": other.category});
     let entry_edit = merge_fields(json!({"version": 1, "note": "New"}), category.clone());
     vec![
+        post(
+            "/pay-rules",
+            json!({"id": Uuid::new_v4(), "personId": other.person, "terms": build_pay_terms()}),
+        ),
+        post(
+            &format!("/pay-rules/{}/confirm", own.pay_rule),
+            build_pay_confirmation(other.account),
+        ),
+        post(
+            "/profit-shares",
+            build_profit_share(other.account, 100, &[(own.person, 10_000)]),
+        ),
+        post(
+            "/profit-shares",
+            build_profit_share(own.account, 100, &[(other.person, 10_000)]),
+        ),
         post("/entries", build_sale(other.account, 100)),
         post("/entries", build_transfer(own.account, other.account, 100)),
         post("/entries", build_entry("expense", 100, &[covered_line])),
@@ -174,6 +224,14 @@ fn build_body_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
 
 fn build_filter_requests(_own: RecordIds, other: RecordIds) -> Vec<Request> {
     [
+        format!(
+            "/pay-dates?frequency=weekly&startDate={TODAY}&payRuleId={}",
+            other.pay_rule
+        ),
+        format!(
+            "/profit-share-preview?month=2027-03&amountCentavos=100&rates=10000&accountId={}",
+            other.account
+        ),
         format!("/entries?accountId={}", other.account),
         format!("/entries?categoryId={}", other.category),
         format!("/entries?authorId={}", other.member),

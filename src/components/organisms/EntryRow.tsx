@@ -50,7 +50,7 @@ export function EntryRow({
   const centavos = signedCentavos ?? getSignedCentavos(entry);
   const isSigned = signedCentavos !== undefined || entry.direction !== null;
   const subtitle = [
-    showsAuthor ? author.name : entry.counterparty,
+    entry.person?.name ?? (showsAuthor ? author.name : entry.counterparty),
     describeMovement(entry),
     showsDate &&
       formatRelativeDate(entry.date, today).replaceAll(' ', NO_BREAK_SPACE),

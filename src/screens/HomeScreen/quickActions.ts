@@ -31,6 +31,11 @@ const QUICK_ACTIONS: QuickActionDefinition[] = [
     route: {name: 'EntryEditor', params: {type: 'receivable'}},
   },
   {action: 'loan', route: {name: 'LoanEditor'}},
+  {
+    action: 'pay_day',
+    route: {name: 'TeamPay'},
+    isAvailable: ({isGroup}) => isGroup,
+  },
 ];
 
 export function listAvailableQuickActions(

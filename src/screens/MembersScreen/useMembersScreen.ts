@@ -13,7 +13,7 @@ import {
 } from '../../api/generated';
 import type {QueryResult} from '../../components/organisms/QueryState';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
-import {useConfirmedRequest} from './useConfirmedRequest';
+import {useConfirmedRequest} from '../../hooks/useConfirmedRequest';
 
 // A manager who is showing the QR code expects the request to appear by itself.
 const JOIN_REQUEST_POLL_INTERVAL_MS = 5_000;

@@ -5,7 +5,7 @@ import {useLinkPersonMutation, type Person} from '../../../api/generated';
 import {Avatar} from '../../../components/atoms/Avatar';
 import {OptionSheet} from '../../../components/organisms/OptionSheet';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
-import {useConfirmedRequest} from '../useConfirmedRequest';
+import {useConfirmedRequest} from '../../../hooks/useConfirmedRequest';
 import type {SheetControl} from '../useSheetTarget';
 
 interface LinkPersonSheetProps extends SheetControl {

@@ -11,7 +11,7 @@ import {RequestButton} from '../../../components/molecules/RequestButton';
 import {Sheet} from '../../../components/organisms/Sheet';
 import {useConfirm} from '../../../hooks/useConfirm';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
-import {useConfirmedRequest} from '../useConfirmedRequest';
+import {useConfirmedRequest} from '../../../hooks/useConfirmedRequest';
 import type {SheetControl} from '../useSheetTarget';
 import {RolePicker} from './RolePicker';
 

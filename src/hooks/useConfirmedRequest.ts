@@ -1,6 +1,6 @@
-import {getErrorMessage} from '../../api/errors';
-import {showSnackbar} from '../../components/organisms/Snackbar';
-import {useConfirm, type ConfirmOptions} from '../../hooks/useConfirm';
+import {getErrorMessage} from '../api/errors';
+import {showSnackbar} from '../components/organisms/Snackbar';
+import {useConfirm, type ConfirmOptions} from './useConfirm';
 
 type ConfirmedRequest = (
   options: ConfirmOptions,
