@@ -1,4 +1,4 @@
-//! Keyset pagination of entries, newest first.
+//! Keyset pagination of entries.
 
 use chrono::NaiveDate;
 use serde::{Deserialize, Serialize};
@@ -11,7 +11,7 @@ use crate::{
 };
 
 const DEFAULT_PAGE_SIZE: u16 = 50;
-const MAX_PAGE_SIZE: u16 = 200;
+pub const MAX_PAGE_SIZE: u16 = 200;
 
 /// The sort key of a page's last entry. Clients treat it as an opaque string.
 #[derive(Clone, Copy, Debug, Serialize, Deserialize)]
@@ -43,7 +43,7 @@ impl From<Cursor> for String {
     }
 }
 
-#[derive(Clone, Copy, Debug, Deserialize, IntoParams)]
+#[derive(Clone, Copy, Debug, Default, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct PageQuery {
     /// The `nextCursor` of the previous page.
@@ -73,7 +73,16 @@ impl PageQuery {
         }
     }
 
-    /// The page holds the entries that sort before this key.
+    /// An ascending page holds the entries that sort after this key.
+    pub fn get_lower_bound(&self) -> Cursor {
+        // The default date is 1 January 1970, the earliest that the API accepts.
+        self.cursor.unwrap_or(Cursor {
+            date: NaiveDate::default(),
+            sequence: i64::MIN,
+        })
+    }
+
+    /// A descending page holds the entries that sort before this key.
     pub fn get_upper_bound(&self) -> Cursor {
         self.cursor.unwrap_or(Cursor {
             date: NaiveDate::MAX,

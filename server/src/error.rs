@@ -138,6 +138,18 @@ pub enum ApiError {
     #[error("a reversed entry or a mirror cannot be edited")]
     EntryNotEditable,
 
+    // Bills and receivables
+    #[error("`amountCentavos` exceeds the unpaid amount")]
+    #[serde(rename_all = "camelCase")]
+    PaymentExceedsUnpaid { unpaid_centavos: Centavos },
+    #[error("`amountCentavos` would settle more receivables than one payment may")]
+    #[serde(rename_all = "camelCase")]
+    PaymentSettlesTooMany { maximum_centavos: Centavos },
+    #[error("nothing is left to pay")]
+    BillAlreadyPaid,
+    #[error("the entry is cancelled, reversed, or not a bill or receivable")]
+    BillNotOpen,
+
     // Loans
     #[error("`amountCentavos` exceeds the outstanding debt")]
     #[serde(rename_all = "camelCase")]

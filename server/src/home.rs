@@ -10,6 +10,7 @@ use uuid::Uuid;
 use crate::{
     accounts::{Account, AccountKind, store::load_accounts},
     dates::get_month_start,
+    due_summary::{DueSummary, load_due_summary},
     error::ApiResult,
     extract::{Json, Query},
     ledger::{EntrySummary, begin_snapshot, load_entry_summaries},
@@ -43,6 +44,7 @@ struct Home {
     /// Oldest first, archived ones included.
     accounts: Vec<Account>,
     quick_actions: Vec<QuickAction>,
+    due: DueSummary,
     /// The latest 20, newest first.
     latest_entries: Vec<EntrySummary>,
     /// The `pendingIds` that these figures already include.
@@ -86,6 +88,7 @@ async fn get_home(
         spending_centavos: Centavos(activity.spending),
         accounts,
         quick_actions: load_quick_actions(&mut *snapshot, &member).await?,
+        due: load_due_summary(&mut snapshot, &member).await?,
         latest_entries: load_entry_summaries(
             &mut snapshot,
             member.space_id,

@@ -21,6 +21,10 @@ pub async fn run_jobs(state: &AppState) {
         crate::invites::store::delete_expired_invites(state).await,
     );
     log_failure(
+        "create_due_occurrences",
+        crate::repeating_bills::create_due_occurrences(state).await,
+    );
+    log_failure(
         "refresh_expired_reminders",
         crate::reminders::refresh_expired_reminders(state).await,
     );

@@ -13,6 +13,7 @@ use crate::{
     },
     membership::{CanAdd, Member},
     money::Amount,
+    repeating_bills::{Recurrence, start_repeating},
     state::AppState,
     text::{Name, Note},
 };
@@ -57,6 +58,8 @@ pub(super) struct CreateEntryRequest {
     date: NaiveDate,
     /// Of a bill or receivable.
     due_date: Option<NaiveDate>,
+    /// Repeats a bill or receivable from `dueDate`, which is then required.
+    recurrence: Option<Recurrence>,
     /// Up to 20. `in` for a sale or income, `out` for an expense, none for a bill or receivable.
     /// A transfer has both directions between accounts, and one with someone outside. The lines
     /// of each direction sum to the amount.
@@ -89,6 +92,16 @@ pub(super) async fn create_entry(
             &request.note,
         )
     };
-    posting.post_entries(&[entry]).await?;
+    posting.post_entries(std::slice::from_ref(&entry)).await?;
+    if let Some(recurrence) = request.recurrence {
+        start_repeating(
+            posting.get_connection(),
+            &member,
+            request.id,
+            &entry,
+            recurrence,
+        )
+        .await?;
+    }
     Ok(Json(posting.commit().await?))
 }

@@ -24,6 +24,7 @@ pub const TABLES: &[Table] = &[
     table!("entries"),
     table!("entry_lines"),
     table!("bills"),
+    table!("repeating_bills"),
     table!("loans_and_repayments"),
     table!("pay_rules"),
     table!("pay_days"),

@@ -1,7 +1,11 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::{categories::CategoryKind, money::Centavos};
+use crate::{
+    categories::CategoryKind,
+    error::{ApiError, ApiResult},
+    money::Centavos,
+};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -47,6 +51,17 @@ pub enum EntryStatus {
     Paid,
     Cancelled,
     Reversed,
+}
+
+impl EntryStatus {
+    /// Refuses every entry but a bill or receivable that has an unpaid amount.
+    pub fn require_unpaid(self) -> ApiResult<()> {
+        match self {
+            Self::Open | Self::PartiallyPaid => Ok(()),
+            Self::Paid => Err(ApiError::BillAlreadyPaid),
+            Self::Posted | Self::Cancelled | Self::Reversed => Err(ApiError::BillNotOpen),
+        }
+    }
 }
 
 /// Whether money enters or leaves.

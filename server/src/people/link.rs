@@ -43,6 +43,8 @@ pub const PERSON_REFERENCES: &[(&str, &str)] = &[
     ("profit_share_lines", "person_id"),
     ("quick_actions", "person_id"),
     ("reminders", "person_id"),
+    ("repeating_bills", "created_by"),
+    ("repeating_bills", "edited_by"),
     ("spaces", "edited_by"),
 ];
 

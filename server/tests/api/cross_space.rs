@@ -9,7 +9,10 @@ use uuid::Uuid;
 
 use crate::support::{
     TestApp, TestSpace,
-    ledger::{TODAY, build_entry, build_expense, build_sale, build_transfer, merge_fields},
+    bills::{build_payment, build_repeating_bill},
+    ledger::{
+        TODAY, build_entry, build_expense, build_line, build_sale, build_transfer, merge_fields,
+    },
     pay::{build_fixed_terms, build_profit_share},
 };
 
@@ -23,6 +26,7 @@ struct RecordIds {
     invite: Uuid,
     join_request: Uuid,
     pay_rule: Uuid,
+    repeating_bill: Uuid,
 }
 
 impl RecordIds {
@@ -36,6 +40,9 @@ impl RecordIds {
                 .await,
             category: space.find_category_id("Stock").await,
             entry: space.create_entry(&build_expense(account, 100)).await,
+            repeating_bill: space
+                .create_entry(&build_repeating_bill("weekly", TODAY))
+                .await,
             person: space.create_person("Jun").await,
             member: app
                 .create_member(space, nickname, Role::Add)
@@ -65,6 +72,7 @@ impl RecordIds {
             invite,
             join_request,
             pay_rule,
+            repeating_bill,
         ] = std::array::from_fn(|_| Uuid::new_v4());
         Self {
             account,
@@ -75,6 +83,7 @@ impl RecordIds {
             invite,
             join_request,
             pay_rule,
+            repeating_bill,
         }
     }
 }
@@ -93,6 +102,13 @@ fn build_pay_confirmation(account_id: Uuid) -> Value {
 /// A method, a path within the space and a body.
 type Request = (Method, String, Value);
 
+fn build_repeating_bill_edit(category_id: Option<Uuid>) -> Value {
+    json!({
+        "version": 1, "amountCentavos": 100, "note": "New", "categoryId": category_id,
+        "recurrence": {"frequency": "weekly"},
+    })
+}
+
 fn build_path_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
     let RecordIds {
         account,
@@ -103,6 +119,7 @@ fn build_path_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
         invite,
         join_request,
         pay_rule,
+        repeating_bill,
     } = other;
     let edit = json!({"version": 1, "name": "New", "note": "New", "icon": "tag", "isArchived": false, "role": "view"});
     let correction = json!({"id": Uuid::new_v4(), "actualBalanceCentavos": 1, "reason": "Count"});
@@ -134,6 +151,26 @@ fn build_path_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
             Value::Null,
         ),
         (Method::PUT, format!("/categories/{category}"), edit.clone()),
+        (
+            Method::POST,
+            format!("/entries/{repeating_bill}/payments"),
+            build_payment(&[build_line(own.account, "out", 100)]),
+        ),
+        (
+            Method::POST,
+            format!("/entries/{repeating_bill}/cancel"),
+            Value::Null,
+        ),
+        (
+            Method::PUT,
+            format!("/repeating-bills/{repeating_bill}"),
+            build_repeating_bill_edit(None),
+        ),
+        (
+            Method::DELETE,
+            format!("/repeating-bills/{repeating_bill}"),
+            Value::Null,
+        ),
         (Method::GET, format!("/entries/{entry}"), Value::Null),
         (Method::PUT, format!("/entries/{entry}"), edit.clone()),
         (Method::PUT, format!("/people/{person}"), edit.clone()),
@@ -195,6 +232,15 @@ fn build_body_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
             merge_fields(build_expense(own.account, 100), category),
         ),
         (Method::PUT, format!("/entries/{}", own.entry), entry_edit),
+        post(
+            &format!("/entries/{}/payments", own.repeating_bill),
+            build_payment(&[build_line(other.account, "out", 100)]),
+        ),
+        (
+            Method::PUT,
+            format!("/repeating-bills/{}", own.repeating_bill),
+            build_repeating_bill_edit(Some(other.category)),
+        ),
         post(
             "/loans",
             build_debt(json!({"borrowerPersonId": other.person})),

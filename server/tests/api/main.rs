@@ -5,6 +5,7 @@ pub mod support;
 mod account_deletion;
 mod activity;
 mod authorization;
+mod bills;
 mod cross_space;
 mod exports;
 mod invite_emails;

@@ -20,6 +20,7 @@ const home: Home = {
   spendingCentavos: 10_000,
   accounts: [cash],
   quickActions: [],
+  due: {bills: null, receivables: null, loans: null, payDays: null},
   latestEntries: Array.from({length: 20}, () => buildEntry()),
   includedPendingIds: [],
 };

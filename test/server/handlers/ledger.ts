@@ -48,6 +48,7 @@ export const getHome = (({spaceId, pendingIds}, token) => {
     spendingCentavos: sumMonth(space, 'expense', 'payroll'),
     accounts: space.accounts,
     quickActions: space.quickActions,
+    due: {bills: null, receivables: null, loans: null, payDays: null},
     latestEntries: space.entries.slice(-20).reverse(),
     includedPendingIds: listIncludedIds(space, pendingIds),
   });

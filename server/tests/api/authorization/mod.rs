@@ -3,6 +3,7 @@
 //! To add an operation, add its line to the `EXPECTATIONS` of its domain's file. If it has a new
 //! path parameter or required query parameter, set a value in that file's `create_records`.
 
+mod bills;
 mod fixture;
 mod groups;
 mod identity;
@@ -23,6 +24,7 @@ use self::fixture::{Caller, Fixture};
 use crate::support::{ResponseExt, TestApp};
 
 const EXPECTATIONS: &[Expectations] = &[
+    bills::EXPECTATIONS,
     groups::EXPECTATIONS,
     identity::EXPECTATIONS,
     ledger::EXPECTATIONS,
@@ -34,6 +36,7 @@ const EXPECTATIONS: &[Expectations] = &[
 
 async fn create_fixture(app: &TestApp) -> Fixture {
     let mut fixture = Fixture::new(app).await;
+    bills::create_records(&mut fixture).await;
     groups::create_records(app, &mut fixture).await;
     identity::create_records(app, &mut fixture).await;
     ledger::create_records(&mut fixture).await;

@@ -1,4 +1,5 @@
 mod app;
+pub mod bills;
 mod client;
 mod fakes;
 pub mod files;
