@@ -266,6 +266,30 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getBillOverview: build.query<
+      GetBillOverviewApiResponse,
+      GetBillOverviewApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/bill-overview`,
+        params: {
+          pendingIds: queryArg.pendingIds,
+        },
+      }),
+    }),
+    listBills: build.query<ListBillsApiResponse, ListBillsApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/bills`,
+        params: {
+          type: queryArg["type"],
+          isClosed: queryArg.isClosed,
+          customerName: queryArg.customerName,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          pendingIds: queryArg.pendingIds,
+        },
+      }),
+    }),
     listCategories: build.query<
       ListCategoriesApiResponse,
       ListCategoriesApiArg
@@ -292,6 +316,16 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/categories/${encodeURIComponent(String(queryArg.categoryId))}`,
         method: "PUT",
         body: queryArg.updateCategoryRequest,
+      }),
+    }),
+    createCustomerPayment: build.mutation<
+      CreateCustomerPaymentApiResponse,
+      CreateCustomerPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/customer-payments`,
+        method: "POST",
+        body: queryArg.customerPaymentRequest,
       }),
     }),
     listEntries: build.query<ListEntriesApiResponse, ListEntriesApiArg>({
@@ -328,6 +362,22 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries/${encodeURIComponent(String(queryArg.entryId))}`,
         method: "PUT",
         body: queryArg.entryChanges,
+      }),
+    }),
+    cancelBill: build.mutation<CancelBillApiResponse, CancelBillApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries/${encodeURIComponent(String(queryArg.entryId))}/cancel`,
+        method: "POST",
+      }),
+    }),
+    createBillPayment: build.mutation<
+      CreateBillPaymentApiResponse,
+      CreateBillPaymentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries/${encodeURIComponent(String(queryArg.entryId))}/payments`,
+        method: "POST",
+        body: queryArg.paymentRequest,
       }),
     }),
     downloadAllRecords: build.query<
@@ -623,6 +673,33 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.debtRequest,
       }),
     }),
+    listRepeatingBills: build.query<
+      ListRepeatingBillsApiResponse,
+      ListRepeatingBillsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/repeating-bills`,
+      }),
+    }),
+    updateRepeatingBill: build.mutation<
+      UpdateRepeatingBillApiResponse,
+      UpdateRepeatingBillApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/repeating-bills/${encodeURIComponent(String(queryArg.repeatingBillId))}`,
+        method: "PUT",
+        body: queryArg.repeatingBillChanges,
+      }),
+    }),
+    stopRepeatingBill: build.mutation<
+      StopRepeatingBillApiResponse,
+      StopRepeatingBillApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/repeating-bills/${encodeURIComponent(String(queryArg.repeatingBillId))}`,
+        method: "DELETE",
+      }),
+    }),
     getMonthReport: build.query<
       GetMonthReportApiResponse,
       GetMonthReportApiArg
@@ -875,6 +952,29 @@ export type ListActivityApiArg = {
   /** The `nextCursor` of the previous page. */
   cursor?: string;
 };
+export type GetBillOverviewApiResponse =
+  /** status 200 undefined */ BillOverview;
+export type GetBillOverviewApiArg = {
+  spaceId: string;
+  /** Up to 100 comma-separated client ids of postings and accounts that the app has queued. */
+  pendingIds?: string;
+};
+export type ListBillsApiResponse = /** status 200 undefined */ BillList;
+export type ListBillsApiArg = {
+  spaceId: string;
+  /** `bill` by default. */
+  type?: BillType;
+  /** Lists the paid and cancelled ones in place of the unpaid ones. */
+  isClosed?: boolean;
+  /** Lists this customer's unpaid receivables. Case, accents and spacing are ignored. */
+  customerName?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 200, 50 by default. */
+  limit?: number;
+  /** Up to 100 comma-separated client ids of postings and accounts that the app has queued. */
+  pendingIds?: string;
+};
 export type ListCategoriesApiResponse = /** status 200 undefined */ Category[];
 export type ListCategoriesApiArg = {
   spaceId: string;
@@ -889,6 +989,12 @@ export type UpdateCategoryApiArg = {
   spaceId: string;
   categoryId: string;
   updateCategoryRequest: UpdateCategoryRequest;
+};
+export type CreateCustomerPaymentApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CreateCustomerPaymentApiArg = {
+  spaceId: string;
+  customerPaymentRequest: CustomerPaymentRequest;
 };
 export type ListEntriesApiResponse = /** status 200 undefined */ EntryPage;
 export type ListEntriesApiArg = {
@@ -929,6 +1035,18 @@ export type UpdateEntryApiArg = {
   spaceId: string;
   entryId: string;
   entryChanges: EntryChanges;
+};
+export type CancelBillApiResponse = unknown;
+export type CancelBillApiArg = {
+  spaceId: string;
+  entryId: string;
+};
+export type CreateBillPaymentApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CreateBillPaymentApiArg = {
+  spaceId: string;
+  entryId: string;
+  paymentRequest: PaymentRequest;
 };
 export type DownloadAllRecordsApiResponse = /** status 200 The archive */ Blob;
 export type DownloadAllRecordsApiArg = {
@@ -1131,6 +1249,22 @@ export type CreateRepaymentApiArg = {
   spaceId: string;
   debtRequest: DebtRequest;
 };
+export type ListRepeatingBillsApiResponse =
+  /** status 200 undefined */ RepeatingBill[];
+export type ListRepeatingBillsApiArg = {
+  spaceId: string;
+};
+export type UpdateRepeatingBillApiResponse = unknown;
+export type UpdateRepeatingBillApiArg = {
+  spaceId: string;
+  repeatingBillId: string;
+  repeatingBillChanges: RepeatingBillChanges;
+};
+export type StopRepeatingBillApiResponse = unknown;
+export type StopRepeatingBillApiArg = {
+  spaceId: string;
+  repeatingBillId: string;
+};
 export type GetMonthReportApiResponse =
   /** status 200 The month's figures */ MonthReport;
 export type GetMonthReportApiArg = {
@@ -1321,6 +1455,20 @@ export type ApiError =
     }
   | {
       code: "entry_not_editable";
+    }
+  | {
+      code: "payment_exceeds_unpaid";
+      unpaidCentavos: Centavos;
+    }
+  | {
+      code: "payment_settles_too_many";
+      maximumCentavos: Centavos;
+    }
+  | {
+      code: "bill_already_paid";
+    }
+  | {
+      code: "bill_not_open";
     }
   | {
       code: "repayment_exceeds_debt";
@@ -1805,6 +1953,40 @@ export type ActivityPage = {
   events: ActivityEvent[];
   nextCursor: string | null;
 };
+export type Frequency = "weekly" | "semimonthly" | "monthly";
+export type Bill = {
+  entry: EntrySummary;
+  frequency: Frequency | null;
+};
+export type BillPage = {
+  bills: Bill[];
+  nextCursor: string | null;
+};
+export type UnpaidBills = BillPage & {
+  unpaidCentavos: Centavos;
+  unpaidCount: number;
+};
+export type Customer = {
+  /** As written on their oldest unpaid receivable. */
+  name: string;
+  /** The date of their oldest unpaid receivable. */
+  oldestDate: string;
+  unpaidCentavos: Centavos;
+  unpaidCount: number;
+};
+export type BillOverview = {
+  bill: UnpaidBills;
+  /** The 300 names with the largest unpaid totals, largest first. */
+  customers: Customer[];
+  /** The `pendingIds` that these figures already include. */
+  includedPendingIds: string[];
+  receivable: UnpaidBills;
+};
+export type BillList = BillPage & {
+  /** The `pendingIds` that the paid amounts already include. */
+  includedPendingIds: string[];
+};
+export type BillType = "bill" | "receivable";
 export type CategoryKind = "sale" | "income" | "expense";
 export type Category = {
   /** A Material Design Icons name. */
@@ -1830,6 +2012,32 @@ export type UpdateCategoryRequest = {
   /** The version that the edit is based on. */
   version: number;
 };
+export type Amount = number;
+export type LineRequest = {
+  accountId?: string | null;
+  amountCentavos: Amount;
+  /** The person who paid this part of an expense, or holds this part of a sale or income.
+    The line moves no account and creates a linked loan. */
+  coveredByPersonId?: string | null;
+  direction: Direction;
+  /** Omits the linked loan of a covered line ("No need to pay back"). */
+  isWaived?: boolean;
+};
+export type PaymentRequest = PostingOptions & {
+  /** At most the unpaid amount. */
+  amountCentavos: Amount;
+  /** At most one day after the space's today. */
+  date: string;
+  /** The client id, which becomes the first entry's id. */
+  id: string;
+  /** Up to 20, which sum to the amount: `out` for a bill and `in` for a receivable. */
+  lines: LineRequest[];
+  note?: Note | null;
+};
+export type CustomerPaymentRequest = PaymentRequest & {
+  /** Case, accents and spacing are ignored. */
+  customerName: Name;
+};
 export type EntryTotals = {
   /** Expenses and payroll. */
   expensesCentavos: Centavos;
@@ -1847,16 +2055,10 @@ export type EntryPage = {
   nextCursor: string | null;
   totals: EntryTotals | null;
 };
-export type Amount = number;
-export type LineRequest = {
-  accountId?: string | null;
-  amountCentavos: Amount;
-  /** The person who paid this part of an expense, or holds this part of a sale or income.
-    The line moves no account and creates a linked loan. */
-  coveredByPersonId?: string | null;
-  direction: Direction;
-  /** Omits the linked loan of a covered line ("No need to pay back"). */
-  isWaived?: boolean;
+export type Recurrence = {
+  /** No occurrence is due after this date. */
+  endDate?: string | null;
+  frequency: Frequency;
 };
 export type DirectEntryType =
   "sale" | "expense" | "income" | "transfer" | "bill" | "receivable";
@@ -1875,6 +2077,7 @@ export type CreateEntryRequest = PostingOptions & {
     of each direction sum to the amount. */
   lines: LineRequest[];
   note: Note;
+  recurrence?: Recurrence | null;
   type: DirectEntryType;
 };
 export type EntryEvent = {
@@ -1905,6 +2108,16 @@ export type EntryChanges = {
   /** The version that the edit is based on. */
   version: number;
 };
+export type DueCount = {
+  count: number;
+  earliestDate: string;
+};
+export type DueSummary = {
+  bills: DueCount | null;
+  loans: DueCount | null;
+  payDays: DueCount | null;
+  receivables: DueCount | null;
+};
 export type QuickAction =
   "sale" | "expense" | "transfer" | "bill" | "receivable" | "loan" | "pay_day";
 export type Home = {
@@ -1913,6 +2126,7 @@ export type Home = {
   bankAndEwalletCentavos: Centavos;
   /** The sum of the accounts of kind `cash`. */
   cashOnHandCentavos: Centavos;
+  due: DueSummary;
   /** The `pendingIds` that these figures already include. */
   includedPendingIds: string[];
   /** This month's other income. */
@@ -2024,7 +2238,6 @@ export type PayDatesPreview = {
   /** The first three pay dates on or after today. */
   payDates: string[];
 };
-export type Frequency = "weekly" | "semimonthly" | "monthly";
 export type ClosedPayDay = {
   deductionCentavos: Centavos;
   /** The first entry of the posting. Null for a skipped pay day. */
@@ -2210,6 +2423,35 @@ export type QuickActions = {
   /** Up to 6 distinct actions, in display order. */
   actions: QuickAction[];
 };
+export type RepeatingBill = {
+  amountCentavos: Centavos;
+  /** True for its author and for managers. */
+  canEdit: boolean;
+  categoryId: string | null;
+  counterparty: string | null;
+  /** Also the id of its first occurrence. */
+  id: string;
+  /** Of the latest occurrence that was created. */
+  lastDueDate: string;
+  /** Of the next occurrence, which is created 5 days before it. */
+  nextDueDate: string;
+  note: string;
+  recurrence: Recurrence;
+  type: BillType;
+  version: number;
+};
+export type RepeatingBillChanges = {
+  amountCentavos: Amount;
+  categoryId?: string | null;
+  counterparty?: Name | null;
+  /** Moves the schedule: later due dates count from it. It is after `lastDueDate`. Unlike the
+    other fields, it keeps its value when omitted. */
+  nextDueDate?: string | null;
+  note: Note;
+  recurrence: Recurrence;
+  /** The version that the edit is based on. */
+  version: number;
+};
 export type MonthProfit = {
   expensesCentavos: Centavos;
   incomeCentavos: Centavos;
@@ -2368,16 +2610,23 @@ export const {
   useLazyGetAccountHistoryQuery,
   useListActivityQuery,
   useLazyListActivityQuery,
+  useGetBillOverviewQuery,
+  useLazyGetBillOverviewQuery,
+  useListBillsQuery,
+  useLazyListBillsQuery,
   useListCategoriesQuery,
   useLazyListCategoriesQuery,
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
+  useCreateCustomerPaymentMutation,
   useListEntriesQuery,
   useLazyListEntriesQuery,
   useCreateEntryMutation,
   useGetEntryQuery,
   useLazyGetEntryQuery,
   useUpdateEntryMutation,
+  useCancelBillMutation,
+  useCreateBillPaymentMutation,
   useDownloadAllRecordsQuery,
   useLazyDownloadAllRecordsQuery,
   useGetHomeQuery,
@@ -2424,6 +2673,10 @@ export const {
   useCreateProfitShareMutation,
   useSetQuickActionsMutation,
   useCreateRepaymentMutation,
+  useListRepeatingBillsQuery,
+  useLazyListRepeatingBillsQuery,
+  useUpdateRepeatingBillMutation,
+  useStopRepeatingBillMutation,
   useGetMonthReportQuery,
   useLazyGetMonthReportQuery,
   useDownloadMonthPdfQuery,
