@@ -181,6 +181,23 @@ pub enum ApiError {
     #[serde(rename_all = "camelCase")]
     RateTotalMismatch { total_basis_points: BasisPoints },
 
+    // Savings clubs
+    #[error("the group already has an active cycle")]
+    ClubCycleActive,
+    #[error("a finished cycle and its payments cannot change")]
+    ClubCycleFinished,
+    #[error("`personId` no longer holds the slot `roundNumber`")]
+    ClubOrderChanged,
+    #[error("`amountCentavos` exceeds what the person has yet to pay in the cycle")]
+    #[serde(rename_all = "camelCase")]
+    ContributionExceedsCycle { remaining_centavos: Centavos },
+    #[error("round {round_number} is already paid out")]
+    #[serde(rename_all = "camelCase")]
+    RoundPaidOut { round_number: i32 },
+    #[error("round {round_number} must be paid out first")]
+    #[serde(rename_all = "camelCase")]
+    EarlierRoundOpen { round_number: i32 },
+
     // Members and invites
     #[error("the group's last manager cannot leave, be removed or be demoted")]
     LastManager,

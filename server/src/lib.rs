@@ -45,6 +45,7 @@ pub mod reminders;
 pub mod repeating_bills;
 pub mod reports;
 pub mod router;
+pub mod savings_clubs;
 pub mod schedule;
 pub mod spaces;
 pub mod spending_limits;

@@ -27,6 +27,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::quick_actions::routes())
         .merge(crate::repeating_bills::routes())
         .merge(crate::reports::routes())
+        .merge(crate::savings_clubs::routes())
         .merge(crate::spaces::routes())
         .merge(crate::spending_limits::routes())
         .merge(crate::time_zone::routes())

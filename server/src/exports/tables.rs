@@ -29,5 +29,8 @@ pub const TABLES: &[Table] = &[
     table!("pay_rules"),
     table!("pay_days"),
     table!("profit_shares"),
+    table!("club_rounds"),
+    table!("club_payments"),
+    table!("club_swaps"),
     table!("spending_limits"),
 ];

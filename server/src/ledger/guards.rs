@@ -7,6 +7,7 @@ use uuid::Uuid;
 use crate::{
     error::{ApiError, ApiResult},
     loans::check_loan_removal,
+    savings_clubs::check_club_removal,
 };
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -22,6 +23,7 @@ pub async fn check_removal(
     entry_ids: &[Uuid],
     removal: Removal,
 ) -> ApiResult<()> {
+    check_club_removal(connection, entry_ids).await?;
     check_loan_removal(connection, space_id, entry_ids).await?;
     check_payments(connection, space_id, entry_ids, removal).await
 }

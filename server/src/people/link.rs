@@ -23,6 +23,11 @@ use crate::{
 pub const PERSON_REFERENCES: &[(&str, &str)] = &[
     ("accounts", "edited_by"),
     ("categories", "edited_by"),
+    ("club_cycles", "created_by"),
+    ("club_slots", "person_id"),
+    ("club_swaps", "created_by"),
+    ("club_swaps", "first_person_id"),
+    ("club_swaps", "second_person_id"),
     ("entries", "borrower_person_id"),
     ("entries", "cancelled_by"),
     ("entries", "created_by"),

@@ -5,7 +5,10 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::ReminderKind;
-use crate::{error::ApiResult, loans::load_debts, money::Centavos, payroll::list_open_pay_days};
+use crate::{
+    error::ApiResult, loans::load_debts, money::Centavos, payroll::list_open_pay_days,
+    savings_clubs::list_unpaid_contributions,
+};
 
 /// How far from today the dates of a recurring item are reminded of. Sending a reminder derives
 /// the space's reminders again, which moves the window on.
@@ -41,6 +44,7 @@ pub async fn load_due_items(
     let mut items = load_due_bills(connection, space_id).await?;
     items.extend(load_due_loans(connection, space_id).await?);
     items.extend(load_due_pay_days(connection, space_id, today).await?);
+    items.extend(load_due_contributions(connection, space_id, today).await?);
     // A manager who is a party to a loan with the space is reminded as that party.
     items.sort_by_key(|item| item.audience);
     Ok(items)
@@ -109,6 +113,34 @@ async fn load_due_pay_days(
             entry_id: None,
             person_id: Some(pay_day.person_id),
             amount: None,
+        });
+    Ok(items.collect())
+}
+
+/// Managers collect from people with no account, so they are reminded while anyone is unpaid.
+async fn load_due_contributions(
+    connection: &mut PgConnection,
+    space_id: Uuid,
+    today: NaiveDate,
+) -> ApiResult<Vec<DueItem>> {
+    let contributions = list_unpaid_contributions(connection, space_id).await?;
+    let items = contributions
+        .into_iter()
+        .filter(|unpaid| unpaid.date >= today - RECURRENCE_WINDOW)
+        .flat_map(|unpaid| {
+            let audiences = [
+                (Audience::Person(unpaid.person_id), Some(unpaid.amount)),
+                (Audience::Managers, None),
+            ];
+            audiences.map(|(audience, amount)| DueItem {
+                kind: ReminderKind::ClubContribution,
+                subject_id: unpaid.cycle_id,
+                due_date: unpaid.date,
+                audience,
+                entry_id: None,
+                person_id: None,
+                amount,
+            })
         });
     Ok(items.collect())
 }

@@ -10,6 +10,7 @@ use uuid::Uuid;
 use crate::support::{
     TestApp, TestSpace,
     bills::{build_payment, build_repeating_bill},
+    clubs::{build_contribution, build_cycle, build_payout, build_swap},
     ledger::{
         TODAY, build_entry, build_expense, build_line, build_sale, build_transfer, merge_fields,
     },
@@ -27,17 +28,20 @@ struct RecordIds {
     join_request: Uuid,
     pay_rule: Uuid,
     repeating_bill: Uuid,
+    cycle: Uuid,
 }
 
 impl RecordIds {
     async fn create_in(app: &TestApp, space: &TestSpace, nickname: &str) -> Self {
         let account = space.create_account("Cash", "cash", 100_000).await;
         let requester = app.create_user(&format!("{nickname} Junior")).await;
+        let holder_ids = [space.manager.person_id; 2];
         Self {
             account,
             pay_rule: space
                 .create_pay_rule(space.manager.person_id, &build_pay_terms())
                 .await,
+            cycle: space.create_cycle(&build_cycle(&holder_ids)).await,
             category: space.find_category_id("Stock").await,
             entry: space.create_entry(&build_expense(account, 100)).await,
             repeating_bill: space
@@ -73,6 +77,7 @@ impl RecordIds {
             join_request,
             pay_rule,
             repeating_bill,
+            cycle,
         ] = std::array::from_fn(|_| Uuid::new_v4());
         Self {
             account,
@@ -84,6 +89,7 @@ impl RecordIds {
             join_request,
             pay_rule,
             repeating_bill,
+            cycle,
         }
     }
 }
@@ -120,8 +126,11 @@ fn build_path_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
         join_request,
         pay_rule,
         repeating_bill,
+        cycle,
     } = other;
     let edit = json!({"version": 1, "name": "New", "note": "New", "icon": "tag", "isArchived": false, "role": "view"});
+    let post_to_cycle =
+        |action: &str, body| (Method::POST, format!("/club-cycles/{cycle}/{action}"), body);
     let correction = json!({"id": Uuid::new_v4(), "actualBalanceCentavos": 1, "reason": "Count"});
     let rule_path = format!("/pay-rules/{pay_rule}");
     let pay_day = build_pay_confirmation(own.account);
@@ -150,6 +159,14 @@ fn build_path_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
             format!("/accounts/{account}/history"),
             Value::Null,
         ),
+        (Method::GET, format!("/club-cycles/{cycle}"), Value::Null),
+        post_to_cycle(
+            "contributions",
+            build_contribution(own.account, own.person, 100),
+        ),
+        post_to_cycle("payouts", build_payout(own.account, 1, own.person)),
+        post_to_cycle("swaps", build_swap((1, own.person), (2, own.member))),
+        post_to_cycle("finish", Value::Null),
         (Method::PUT, format!("/categories/{category}"), edit.clone()),
         (
             Method::POST,
@@ -223,6 +240,15 @@ fn build_body_requests(own: RecordIds, other: RecordIds) -> Vec<Request> {
         post(
             "/profit-shares",
             build_profit_share(own.account, 100, &[(other.person, 10_000)]),
+        ),
+        post("/club-cycles", build_cycle(&[own.person, other.person])),
+        post(
+            &format!("/club-cycles/{}/contributions", own.cycle),
+            build_contribution(own.account, other.person, 100),
+        ),
+        post(
+            &format!("/club-cycles/{}/payouts", own.cycle),
+            build_payout(own.account, 1, other.person),
         ),
         post("/entries", build_sale(other.account, 100)),
         post("/entries", build_transfer(own.account, other.account, 100)),

@@ -22,5 +22,6 @@ mod process;
 mod profile;
 mod profit_shares;
 mod reports;
+mod savings_clubs;
 mod sign_in;
 mod spaces;

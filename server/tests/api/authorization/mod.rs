@@ -4,6 +4,7 @@
 //! path parameter or required query parameter, set a value in that file's `create_records`.
 
 mod bills;
+mod clubs;
 mod fixture;
 mod groups;
 mod identity;
@@ -25,6 +26,7 @@ use crate::support::{ResponseExt, TestApp};
 
 const EXPECTATIONS: &[Expectations] = &[
     bills::EXPECTATIONS,
+    clubs::EXPECTATIONS,
     groups::EXPECTATIONS,
     identity::EXPECTATIONS,
     ledger::EXPECTATIONS,
@@ -37,6 +39,7 @@ const EXPECTATIONS: &[Expectations] = &[
 async fn create_fixture(app: &TestApp) -> Fixture {
     let mut fixture = Fixture::new(app).await;
     bills::create_records(&mut fixture).await;
+    clubs::create_records(&mut fixture).await;
     groups::create_records(app, &mut fixture).await;
     identity::create_records(app, &mut fixture).await;
     ledger::create_records(&mut fixture).await;

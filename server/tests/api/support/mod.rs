@@ -1,6 +1,7 @@
 mod app;
 pub mod bills;
 mod client;
+pub mod clubs;
 mod fakes;
 pub mod files;
 mod groups;
