@@ -318,6 +318,60 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.updateCategoryRequest,
       }),
     }),
+    createClubCycle: build.mutation<
+      CreateClubCycleApiResponse,
+      CreateClubCycleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/club-cycles`,
+        method: "POST",
+        body: queryArg.createClubCycleRequest,
+      }),
+    }),
+    getClubCycle: build.query<GetClubCycleApiResponse, GetClubCycleApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/club-cycles/${encodeURIComponent(String(queryArg.cycleId))}`,
+      }),
+    }),
+    createClubContribution: build.mutation<
+      CreateClubContributionApiResponse,
+      CreateClubContributionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/club-cycles/${encodeURIComponent(String(queryArg.cycleId))}/contributions`,
+        method: "POST",
+        body: queryArg.clubContributionRequest,
+      }),
+    }),
+    finishClubCycle: build.mutation<
+      FinishClubCycleApiResponse,
+      FinishClubCycleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/club-cycles/${encodeURIComponent(String(queryArg.cycleId))}/finish`,
+        method: "POST",
+      }),
+    }),
+    createClubPayout: build.mutation<
+      CreateClubPayoutApiResponse,
+      CreateClubPayoutApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/club-cycles/${encodeURIComponent(String(queryArg.cycleId))}/payouts`,
+        method: "POST",
+        body: queryArg.clubPayoutRequest,
+      }),
+    }),
+    swapClubSlots: build.mutation<
+      SwapClubSlotsApiResponse,
+      SwapClubSlotsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/club-cycles/${encodeURIComponent(String(queryArg.cycleId))}/swaps`,
+        method: "POST",
+        body: queryArg.swapClubSlotsRequest,
+      }),
+    }),
     createCustomerPayment: build.mutation<
       CreateCustomerPaymentApiResponse,
       CreateCustomerPaymentApiArg
@@ -735,6 +789,17 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getSavingsClub: build.query<
+      GetSavingsClubApiResponse,
+      GetSavingsClubApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/savings-club`,
+        params: {
+          pendingIds: queryArg.pendingIds,
+        },
+      }),
+    }),
     getShareableProfit: build.query<
       GetShareableProfitApiResponse,
       GetShareableProfitApiArg
@@ -989,6 +1054,41 @@ export type UpdateCategoryApiArg = {
   spaceId: string;
   categoryId: string;
   updateCategoryRequest: UpdateCategoryRequest;
+};
+export type CreateClubCycleApiResponse = unknown;
+export type CreateClubCycleApiArg = {
+  spaceId: string;
+  createClubCycleRequest: CreateClubCycleRequest;
+};
+export type GetClubCycleApiResponse = /** status 200 undefined */ ClubCycle;
+export type GetClubCycleApiArg = {
+  spaceId: string;
+  cycleId: string;
+};
+export type CreateClubContributionApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CreateClubContributionApiArg = {
+  spaceId: string;
+  cycleId: string;
+  clubContributionRequest: ClubContributionRequest;
+};
+export type FinishClubCycleApiResponse = unknown;
+export type FinishClubCycleApiArg = {
+  spaceId: string;
+  cycleId: string;
+};
+export type CreateClubPayoutApiResponse =
+  /** status 200 undefined */ PostingResponse;
+export type CreateClubPayoutApiArg = {
+  spaceId: string;
+  cycleId: string;
+  clubPayoutRequest: ClubPayoutRequest;
+};
+export type SwapClubSlotsApiResponse = unknown;
+export type SwapClubSlotsApiArg = {
+  spaceId: string;
+  cycleId: string;
+  swapClubSlotsRequest: SwapClubSlotsRequest;
 };
 export type CreateCustomerPaymentApiResponse =
   /** status 200 undefined */ PostingResponse;
@@ -1289,6 +1389,12 @@ export type DownloadMonthWorkbookApiArg = {
   /** The language of the file's labels. The default is English. */
   language?: "en" | "fil";
 };
+export type GetSavingsClubApiResponse = /** status 200 undefined */ SavingsClub;
+export type GetSavingsClubApiArg = {
+  spaceId: string;
+  /** Up to 100 comma-separated client ids of postings and accounts that the app has queued. */
+  pendingIds?: string;
+};
 export type GetShareableProfitApiResponse =
   /** status 200 undefined */ ShareableProfit;
 export type GetShareableProfitApiArg = {
@@ -1530,6 +1636,27 @@ export type ApiError =
   | {
       code: "successor_required";
       spaceId: string;
+    }
+  | {
+      code: "club_cycle_active";
+    }
+  | {
+      code: "club_cycle_finished";
+    }
+  | {
+      code: "club_order_changed";
+    }
+  | {
+      code: "contribution_exceeds_cycle";
+      remainingCentavos: Centavos;
+    }
+  | {
+      code: "round_paid_out";
+      roundNumber: number;
+    }
+  | {
+      code: "earlier_round_open";
+      roundNumber: number;
     };
 export type Problem = ApiError & {
   /** An explanation for developers. The app chooses its text by `code`. */
@@ -2013,6 +2140,91 @@ export type UpdateCategoryRequest = {
   version: number;
 };
 export type Amount = number;
+export type ClubOrderMethod = "chosen" | "drawn";
+export type CreateClubCycleRequest = {
+  /** For each slot in each round. */
+  contributionCentavos: Amount;
+  frequency: Frequency;
+  /** The client id. A retry with the same content adds nothing and draws no new lot. */
+  id: string;
+  orderMethod: ClubOrderMethod;
+  /** The holder of each of 2 to 60 slots. A person can appear several times. */
+  personIds: string[];
+  /** The date of round 1. With `semimonthly`, round 1 is the first 15th or month end from it. */
+  startDate: string;
+};
+export type ClubParticipant = {
+  /** Includes what others covered. It pays the earliest rounds first. */
+  paidCentavos: Centavos;
+  person: PersonSummary;
+  receivedCentavos: Centavos;
+  /** The contribution times the person's slots. */
+  roundDueCentavos: Centavos;
+};
+export type ClubRound = {
+  date: string;
+  number: number;
+  payoutEntryId: string | null;
+  recipient: PersonSummary;
+};
+export type ClubSwap = {
+  author: PersonSummary;
+  createdAt: string;
+  firstPerson: PersonSummary;
+  firstRoundNumber: number;
+  id: string;
+  secondPerson: PersonSummary;
+  secondRoundNumber: number;
+};
+export type ClubCycle = {
+  author: PersonSummary;
+  /** For each slot in each round. */
+  contributionCentavos: Centavos;
+  createdAt: string;
+  finishedAt: string | null;
+  frequency: Frequency;
+  id: string;
+  number: number;
+  orderMethod: ClubOrderMethod;
+  /** In the order of their first round. */
+  participants: ClubParticipant[];
+  payoutCentavos: Centavos;
+  /** The current round is the first with no payout. */
+  rounds: ClubRound[];
+  /** Every change to the order, newest first. */
+  swaps: ClubSwap[];
+};
+export type ClubPayment = {
+  /** The account that receives a contribution or makes a payout. */
+  accountId: string;
+  /** At most one day after the space's today. */
+  date: string;
+  /** The client id, which becomes the transfer's id. */
+  id: string;
+  note: Note;
+};
+export type ClubContributionRequest = ClubPayment &
+  PostingOptions & {
+    amountCentavos: Amount;
+    /** Who supplied the money instead. `personId` then owes that person the amount. */
+    coveredByPersonId?: string | null;
+    /** Whose contribution it is. */
+    personId: string;
+  };
+export type ClubSlot = {
+  personId: string;
+  roundNumber: number;
+};
+export type ClubPayoutRequest = ClubPayment &
+  PostingOptions & {
+    slot: ClubSlot;
+  };
+export type SwapClubSlotsRequest = {
+  first: ClubSlot;
+  /** The client id. A retry swaps nothing. */
+  id: string;
+  second: ClubSlot;
+};
 export type LineRequest = {
   accountId?: string | null;
   amountCentavos: Amount;
@@ -2521,6 +2733,19 @@ export type MonthReport = MonthProfit & {
   /** Where money went, largest first. The amounts sum to `totalExpensesCentavos`. */
   spending: SpendingShare[];
 };
+export type EarlierClubCycle = {
+  contributionCentavos: Centavos;
+  id: string;
+  number: number;
+  startDate: string;
+};
+export type SavingsClub = {
+  cycle: ClubCycle | null;
+  /** Newest first. */
+  earlierCycles: EarlierClubCycle[];
+  /** The `pendingIds` that `cycle` already includes. */
+  includedPendingIds: string[];
+};
 export type ShareableProfit = {
   /** The rates of the latest unreversed share of any month. Empty before the first. */
   lastSplit: PartnerRate[];
@@ -2618,6 +2843,13 @@ export const {
   useLazyListCategoriesQuery,
   useCreateCategoryMutation,
   useUpdateCategoryMutation,
+  useCreateClubCycleMutation,
+  useGetClubCycleQuery,
+  useLazyGetClubCycleQuery,
+  useCreateClubContributionMutation,
+  useFinishClubCycleMutation,
+  useCreateClubPayoutMutation,
+  useSwapClubSlotsMutation,
   useCreateCustomerPaymentMutation,
   useListEntriesQuery,
   useLazyListEntriesQuery,
@@ -2683,6 +2915,8 @@ export const {
   useLazyDownloadMonthPdfQuery,
   useDownloadMonthWorkbookQuery,
   useLazyDownloadMonthWorkbookQuery,
+  useGetSavingsClubQuery,
+  useLazyGetSavingsClubQuery,
   useGetShareableProfitQuery,
   useLazyGetShareableProfitQuery,
   useListSpendingLimitsQuery,
