@@ -185,6 +185,7 @@ test('an entry’s detail', async ({page, phone, createUser, capture, t}) => {
 
   await confirmButton.click();
   await expect(page.getByText(t('entryDetail:notices.reversed'))).toBeVisible();
+  await page.getByTestId('entry-amount').scrollIntoViewIfNeeded();
   await capture('entry-detail-reversed');
 
   await getControl(page, 'button', t('entryDetail:repeat')).click();
@@ -192,7 +193,7 @@ test('an entry’s detail', async ({page, phone, createUser, capture, t}) => {
   await getControl(page, 'button', t('entryEditor:types.expense.save')).click();
   await getControl(page, 'button', t('common:back')).click();
   await page
-    .getByRole('button', {name: t('common:pending')})
+    .getByRole('button', {name: `, ${t('common:pending')},`})
     .first()
     .click();
   await expect(page.getByText(t('entryRow:pendingNotice'))).toBeVisible();

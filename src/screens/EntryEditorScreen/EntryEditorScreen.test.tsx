@@ -225,6 +225,19 @@ describe('a transfer', () => {
     ).toBeOnTheScreen();
   });
 
+  test('loses its same-account error when the source changes', async () => {
+    await openEditor(addEatery(), params);
+    await saveTransferTo('Cash');
+    await screen.findByText(/Choose a different account/);
+
+    const sources = within(screen.getByLabelText('From'));
+    await fireEventAsync.press(sources.getByRole('radio', {name: 'Bank'}));
+
+    await waitFor(() =>
+      expect(screen.queryByText(/Choose a different account/)).toBeNull(),
+    );
+  });
+
   test('from outside has only a line in', async () => {
     await openEditor(addEatery(), params);
 

@@ -44,7 +44,7 @@ export function useEntryEditorScreen(
     defaultValues,
     resolver: zodResolver(createEntrySchema(today)),
   });
-  const {control, formState, getValues, setValue} = form;
+  const {control, formState, getValues, setValue, trigger} = form;
   const [type, payment] = useWatch({control, name: ['type', 'payment']});
   const categories = useEntryCategories(type);
 
@@ -57,6 +57,14 @@ export function useEntryEditorScreen(
       setValue('payment', createPayment(defaultAccountId));
     }
   }, [defaultAccountId, isPaymentChosen, setValue]);
+
+  // Changing the source can resolve an error that the destination shows.
+  const hasDestinationError = formState.errors.destinationId !== undefined;
+  useEffect(() => {
+    if (hasDestinationError) {
+      trigger('destinationId');
+    }
+  }, [hasDestinationError, payment.accountId, trigger]);
 
   const {amount, note, counterparty, dueDate} = formState.dirtyFields;
   const isSplitEdited = isPaymentTouched && payment.splitLines.length > 0;

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {EntryDetail} from '../../../api/generated';
+import {Button} from '../../../components/atoms/Button';
 import {Card} from '../../../components/atoms/Card';
 import {Row} from '../../../components/atoms/Row';
 import {
@@ -77,7 +78,14 @@ export function EntryActions({
 
   return (
     <>
-      {actions.length > 0 ? (
+      {actions.length === 1 ? (
+        <Button
+          {...actions[0]}
+          variant={actions[0].tone ? 'danger' : 'secondary'}
+          loading={isReversing}
+        />
+      ) : null}
+      {actions.length > 1 ? (
         <Card style={styles.card}>
           <Row align="flex-start" justify="space-evenly">
             {actions.map(action => (
