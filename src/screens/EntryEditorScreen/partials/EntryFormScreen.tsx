@@ -33,11 +33,14 @@ export function EntryFormScreen({
       title={t(`types.${type}.title`)}
       dismissIcon="close"
       footer={
-        <PostingFooter
-          posting={posting}
-          label={t(`types.${type}.save`)}
-          onPress={saveEntry}
-        />
+        <>
+          <FutureDateBanner form={form} onChangeType={changeType} />
+          <PostingFooter
+            posting={posting}
+            label={t(`types.${type}.save`)}
+            onPress={saveEntry}
+          />
+        </>
       }>
       {typeChoices.length > 1 ? (
         <ChipRow label={t('type')}>
@@ -55,7 +58,6 @@ export function EntryFormScreen({
       <EntryAmountCard form={form} autoFocus={!params.prefill?.amount} />
       <DetailFields form={form} />
       <SpendingLimitHint form={form} />
-      <FutureDateBanner form={form} onChangeType={changeType} />
       <CategoryGrid
         control={form.control}
         name="categoryId"
