@@ -8,14 +8,11 @@ import {
   type GetPersonLoansApiResponse,
   type ListEntriesApiArg,
   type ListEntriesApiResponse,
-<<<<<<< Updated upstream
   type ListNotificationsApiResponse,
-=======
   type ListPayHistoryApiArg,
   type ListPayHistoryApiResponse,
   type ListProfitSharesApiArg,
   type ListProfitSharesApiResponse,
->>>>>>> Stashed changes
 } from './generated';
 
 type Cursor = string | null;
@@ -31,12 +28,9 @@ export const {
   useEntryPagesInfiniteQuery,
   useAccountHistoryPagesInfiniteQuery,
   usePersonLoanPagesInfiniteQuery,
-<<<<<<< Updated upstream
   useInboxPagesInfiniteQuery,
-=======
   usePayHistoryPagesInfiniteQuery,
   useProfitSharePagesInfiniteQuery,
->>>>>>> Stashed changes
 } = api.injectEndpoints({
   endpoints: build => ({
     activityPages: build.infiniteQuery<

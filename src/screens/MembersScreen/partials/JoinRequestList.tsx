@@ -9,14 +9,8 @@ import {Row} from '../../../components/atoms/Row';
 import {Text} from '../../../components/atoms/Text';
 import {SectionHeader} from '../../../components/molecules/SectionHeader';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
-<<<<<<< Updated upstream
 import {useSheetTarget} from '../useSheetTarget';
 import {ApprovalSheet, DecisionButtons} from './JoinRequestDecision';
-=======
-import {useConfirmedRequest} from '../../../hooks/useConfirmedRequest';
-import {useSheetTarget, type SheetControl} from '../useSheetTarget';
-import {RolePicker} from './RolePicker';
->>>>>>> Stashed changes
 
 function JoinRequestCard({
   request,
