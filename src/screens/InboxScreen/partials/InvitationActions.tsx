@@ -10,7 +10,7 @@ import {Button} from '../../../components/atoms/Button';
 import {Row} from '../../../components/atoms/Row';
 import {showSnackbar} from '../../../components/organisms/Snackbar';
 import {useOpenGroup} from '../../../hooks/useOpenGroup';
-import {useConfirmedRequest} from '../../MembersScreen/useConfirmedRequest';
+import {useConfirmedRequest} from '../../../hooks/useConfirmedRequest';
 
 export function InvitationActions({
   inviteId,

@@ -10,7 +10,7 @@ import {Button} from '../../../components/atoms/Button';
 import {Row} from '../../../components/atoms/Row';
 import {RequestButton} from '../../../components/molecules/RequestButton';
 import {Sheet} from '../../../components/organisms/Sheet';
-import {useConfirmedRequest} from '../useConfirmedRequest';
+import {useConfirmedRequest} from '../../../hooks/useConfirmedRequest';
 import type {SheetControl} from '../useSheetTarget';
 import {RolePicker} from './RolePicker';
 
