@@ -1,4 +1,5 @@
 import type {Stack} from '../stack';
+import {loadBills} from './bills';
 import {createDemoContext} from './createDemoContext';
 import type {DemoContext} from './DemoContext';
 import {loadEntries} from './entries';
@@ -12,6 +13,7 @@ const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [
   loadEntries,
   loadInvites,
   loadLoans,
+  loadBills,
   loadSpendingLimits,
   loadNotifications,
 ];

@@ -4,6 +4,8 @@ import {
   type GetAccountHistoryApiResponse,
   type ListActivityApiArg,
   type ListActivityApiResponse,
+  type ListBillsApiArg,
+  type ListBillsApiResponse,
   type GetPersonLoansApiArg,
   type GetPersonLoansApiResponse,
   type ListEntriesApiArg,
@@ -25,6 +27,7 @@ const infiniteQueryOptions = {
 /** Endless-scroll forms of the list endpoints, which the generator cannot declare. */
 export const {
   useActivityPagesInfiniteQuery,
+  useBillPagesInfiniteQuery,
   useEntryPagesInfiniteQuery,
   useAccountHistoryPagesInfiniteQuery,
   usePersonLoanPagesInfiniteQuery,
@@ -53,6 +56,17 @@ export const {
         }),
       },
     ),
+    billPages: build.infiniteQuery<
+      ListBillsApiResponse,
+      Pick<ListBillsApiArg, 'spaceId' | 'type' | 'isClosed'>,
+      Cursor
+    >({
+      infiniteQueryOptions,
+      query: ({queryArg: {spaceId, ...filters}, pageParam}) => ({
+        url: `/spaces/${spaceId}/bills`,
+        params: {...filters, cursor: pageParam},
+      }),
+    }),
     entryPages: build.infiniteQuery<
       ListEntriesApiResponse,
       Omit<ListEntriesApiArg, 'cursor'>,

@@ -1,4 +1,5 @@
 import enAccounts from './locales/en/accounts.json';
+import enBills from './locales/en/bills.json';
 import enCategories from './locales/en/categories.json';
 import enCommon from './locales/en/common.json';
 import enEntryDetail from './locales/en/entryDetail.json';
@@ -21,6 +22,7 @@ import enReports from './locales/en/reports.json';
 import enSignIn from './locales/en/signIn.json';
 import enValidation from './locales/en/validation.json';
 import filAccounts from './locales/fil/accounts.json';
+import filBills from './locales/fil/bills.json';
 import filCategories from './locales/fil/categories.json';
 import filCommon from './locales/fil/common.json';
 import filEntryDetail from './locales/fil/entryDetail.json';
@@ -47,6 +49,7 @@ import filValidation from './locales/fil/validation.json';
 export const resources = {
   en: {
     accounts: enAccounts,
+    bills: enBills,
     categories: enCategories,
     common: enCommon,
     entryDetail: enEntryDetail,
@@ -71,6 +74,7 @@ export const resources = {
   },
   fil: {
     accounts: filAccounts,
+    bills: filBills,
     categories: filCategories,
     common: filCommon,
     entryDetail: filEntryDetail,

@@ -10,6 +10,7 @@ import {useSession} from '../hooks/useSession';
 import {useTheme} from '../hooks/useTheme';
 import {SessionLoadingScreen} from '../screens/SessionLoadingScreen/SessionLoadingScreen';
 import {accountScreens} from './accountScreens';
+import {billScreens} from './billScreens';
 import {categoryScreens} from './categoryScreens';
 import {groupScreens, inviteLinkScreen} from './groupScreens';
 import {entryScreens} from './entryScreens';
@@ -30,6 +31,7 @@ const signedInScreens = (
   <>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
     {accountScreens}
+    {billScreens}
     {categoryScreens}
     {groupScreens}
     {entryScreens}

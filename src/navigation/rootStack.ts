@@ -8,7 +8,9 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {BillType} from '../api/generated';
 import type {AccountParamList} from './accountScreens';
+import type {BillParamList} from './billScreens';
 import type {CategoryParamList} from './categoryScreens';
 import type {GroupParamList} from './groupScreens';
 import type {EntryParamList} from './entryScreens';
@@ -23,7 +25,7 @@ import type {SignInParamList} from './signInScreens';
 
 export type TabParamList = {
   Home: undefined;
-  Bills: undefined;
+  Bills: {type: BillType} | undefined;
   Loans: undefined;
   Reports: undefined;
 };
@@ -36,6 +38,7 @@ type MainParamList = {
 /** The routes of every feature, each declared in its <feature>Screens file. */
 export type RootStackParamList = MainParamList &
   AccountParamList &
+  BillParamList &
   CategoryParamList &
   GroupParamList &
   EntryParamList &

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 
 import type {IconName} from '../components/atoms/Icon';
+import {BillsScreen} from '../screens/BillsScreen/BillsScreen';
 import {HomeScreen} from '../screens/HomeScreen/HomeScreen';
 import {LoansScreen} from '../screens/LoansScreen/LoansScreen';
 import {ReportsScreen} from '../screens/ReportsScreen/ReportsScreen';
@@ -17,6 +18,12 @@ export interface TabDefinition {
 /** The tabs from left to right. */
 export const tabs: TabDefinition[] = [
   {name: 'Home', labelKey: 'home', icon: 'home-variant', component: HomeScreen},
+  {
+    name: 'Bills',
+    labelKey: 'bills',
+    icon: 'receipt-text-outline',
+    component: BillsScreen,
+  },
   {
     name: 'Loans',
     labelKey: 'loans',

@@ -5,9 +5,10 @@ import {api} from '../api/generated';
 import {useAppDispatch, useAppSelector} from './hooks';
 import {selectCurrentSpace, selectSpaces} from './selectors';
 
-/** What Home and the editors need, so that any space works offline without an earlier visit. */
+/** What Home, Bills and the editors need, so that any space works offline without an earlier visit. */
 const SPACE_ENDPOINTS = [
   'getHome',
+  'getBillOverview',
   'listCategories',
   'listPeople',
   'listSuggestions',
@@ -31,6 +32,7 @@ export function OfflineDataLoader(): null {
   const spaceArgs =
     hasSession && currentSpaceId ? {spaceId: currentSpaceId} : skipToken;
   api.endpoints.getHome.useQuerySubscription(spaceArgs);
+  api.endpoints.getBillOverview.useQuerySubscription(spaceArgs);
   api.endpoints.listCategories.useQuerySubscription(spaceArgs);
   api.endpoints.listPeople.useQuerySubscription(spaceArgs);
   api.endpoints.listSuggestions.useQuerySubscription(spaceArgs);

@@ -10,6 +10,7 @@ const ESSENTIAL_ENDPOINTS = new Set([
   'getMe',
   'listSpaces',
   'getHome',
+  'getBillOverview',
   'listSuggestions',
   'listCategories',
   'listPeople',

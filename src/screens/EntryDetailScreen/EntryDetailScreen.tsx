@@ -5,6 +5,7 @@ import {EmptyState} from '../../components/molecules/EmptyState';
 import {QueryState} from '../../components/organisms/QueryState';
 import {StackScreen} from '../../components/templates/StackScreen';
 import type {RootScreenProps} from '../../navigation/rootStack';
+import {isUnpaid} from '../../utils/bills';
 import {getEntryTypeName} from '../../utils/entryTypes';
 import {EntryActions} from './partials/EntryActions';
 import {EntryFacts} from './partials/EntryFacts';
@@ -12,6 +13,7 @@ import {EntryHistory} from './partials/EntryHistory';
 import {EntryLines} from './partials/EntryLines';
 import {EntrySummaryCard} from './partials/EntrySummaryCard';
 import {LinkedEntries} from './partials/LinkedEntries';
+import {UnpaidCard} from './partials/UnpaidCard';
 import {useEntryDetailScreen} from './useEntryDetailScreen';
 
 export function EntryDetailScreen({
@@ -37,10 +39,13 @@ export function EntryDetailScreen({
           {detail => (
             <>
               <EntrySummaryCard entry={detail.entry} />
+              {isUnpaid(detail.entry) ? (
+                <UnpaidCard entry={detail.entry} />
+              ) : null}
               <EntryActions detail={detail} />
               <EntryFacts entry={detail.entry} />
               <EntryLines lines={detail.entry.lines} />
-              <LinkedEntries entries={detail.linkedEntries} />
+              <LinkedEntries detail={detail} />
               <EntryHistory detail={detail} />
             </>
           )}

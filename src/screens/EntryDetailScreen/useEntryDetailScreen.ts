@@ -7,6 +7,7 @@ import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {useRecentEntries} from '../../hooks/useRecentEntries';
 import type {EntryParamList} from '../../navigation/entryScreens';
 import type {ListedEntry} from '../../store/queue/pendingEntries';
+import {usePendingPayments} from './usePendingPayments';
 
 export interface DisplayedDetail extends EntryDetail {
   entry: ListedEntry;
@@ -41,10 +42,13 @@ export function useEntryDetailScreen({
     isPending ? skipToken : {spaceId, entryId},
   );
   const listedEntry = recentEntry ?? (summary && {...summary, isPending});
+  const detail = usePendingPayments(
+    currentData ?? (listedEntry && toPartialDetail(listedEntry)),
+  );
   return {
     isGone: !isPending && getProblem(error, 'not_found') !== undefined,
     query: {
-      currentData: currentData ?? (listedEntry && toPartialDetail(listedEntry)),
+      currentData: detail,
       error,
       isFetching,
       refetch: () => (isPending ? undefined : refetch()),

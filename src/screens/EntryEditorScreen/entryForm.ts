@@ -9,6 +9,7 @@ import {
   paymentSchema,
 } from '../../utils/payment';
 import type {PostingLine} from '../../utils/postingLines';
+import {addRecurrenceIssues, frequencySchema} from '../../utils/recurrence';
 import {
   amountSchema,
   counterpartySchema,
@@ -39,6 +40,8 @@ const entryFieldsSchema = z.object({
   counterparty: counterpartySchema,
   date: z.string(),
   dueDate: z.string().nullable(),
+  frequency: frequencySchema.nullable(),
+  endDate: z.string().nullable(),
   categoryId: z.string().nullable(),
 });
 
@@ -104,7 +107,9 @@ export function createEntrySchema(
   today: CalendarDate,
 ): z.ZodType<ValidEntry, EntryFormValues> {
   return entryFieldsSchema.superRefine((entry, context) => {
-    if (!isUnpaidType(entry.type)) {
+    if (isUnpaidType(entry.type)) {
+      addRecurrenceIssues(entry, context, today);
+    } else {
       addPaymentIssue(entry, context);
     }
     const message = isBetweenAccounts(entry) && findDestinationError(entry);

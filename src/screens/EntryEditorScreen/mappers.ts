@@ -32,6 +32,8 @@ export function buildInitialValues(
     counterparty: '',
     date: today,
     dueDate: null,
+    frequency: null,
+    endDate: null,
     categoryId: null,
     ...prefill,
     type,
@@ -66,7 +68,14 @@ export function buildPosting(
   spaceId: string,
   category: CategorySummary | null,
 ): Posting {
-  const {type, amount: amountCentavos, note, date} = validEntry;
+  const {
+    type,
+    amount: amountCentavos,
+    note,
+    date,
+    frequency,
+    endDate,
+  } = validEntry;
   const details = {
     type,
     amountCentavos,
@@ -90,6 +99,8 @@ export function buildPosting(
           ...details,
           categoryId: category?.id ?? null,
           lines: lines.map(toRequestLine),
+          ...(isUnpaidType(type) &&
+            frequency && {recurrence: {frequency, endDate}}),
         },
       },
     }),

@@ -5,6 +5,7 @@ import {QueryState} from '../../components/organisms/QueryState';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {InvitationBanners} from '../../navigation/InvitationBanners';
 import {TabScreen} from '../../navigation/TabScreen';
+import {DueRow} from './partials/DueRow';
 import {FirstAccountCard} from './partials/FirstAccountCard';
 import {GroupChecklist} from './partials/GroupChecklist';
 import {HomeSkeleton} from './partials/HomeSkeleton';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
             {summary.hasAccount ? (
               <QuickActionRow quickActions={quickActions} />
             ) : null}
+            <DueRow due={summary.due} />
             {hasChecklist ? (
               <GroupChecklist
                 hasAccount={summary.hasAccount}

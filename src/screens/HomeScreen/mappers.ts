@@ -1,6 +1,7 @@
 import type {
   Account,
   AccountKind,
+  DueSummary,
   EntryType,
   GetHomeApiResponse,
   PersonSummary,
@@ -38,6 +39,7 @@ export interface HomeSummary extends MonthTotals {
   /** Null when the space has no bank or e-wallet account. */
   bankAndEwalletCentavos: number | null;
   overdrawnAccounts: Account[];
+  due: DueSummary;
   latestEntries: ListedEntry[];
 }
 
@@ -111,6 +113,7 @@ export function buildHomeSummary(
     cashCentavos: sumBalances(filterByKind('cash')),
     bankAndEwalletCentavos:
       bankAccounts.length > 0 ? sumBalances(bankAccounts) : null,
+    due: home.due,
     overdrawnAccounts: accounts.filter(isOverdrawn),
     latestEntries: listLatestEntries(home, operations, author),
   };

@@ -2,26 +2,32 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {EntrySummary} from '../../../api/generated';
+import type {EntryDetail} from '../../../api/generated';
 import {ListCard} from '../../../components/molecules/ListCard';
 import {SectionHeader} from '../../../components/molecules/SectionHeader';
 import {EntryRow} from '../../../components/organisms/EntryRow';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 
 export function LinkedEntries({
-  entries,
+  detail: {
+    entry: {id},
+    linkedEntries: entries,
+  },
 }: {
-  entries: EntrySummary[];
+  detail: EntryDetail;
 }): ReactElement | null {
-  const {t} = useTranslation('entryDetail');
+  const {t} = useTranslation(['entryDetail', 'bills']);
   const navigation = useNavigation();
   const {today, isGroup} = useCurrentSpace();
   if (entries.length === 0) {
     return null;
   }
+  const arePayments = entries.every(({parentEntryId}) => parentEntryId === id);
   return (
     <>
-      <SectionHeader title={t('linkedEntries')} />
+      <SectionHeader
+        title={t(arePayments ? 'bills:payments' : 'linkedEntries')}
+      />
       <ListCard>
         {entries.map(entry => (
           <EntryRow

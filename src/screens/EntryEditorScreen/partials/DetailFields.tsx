@@ -16,6 +16,7 @@ import {
 import {filterSuggestions} from '../suggestions';
 import type {EntryForm} from '../useEntryEditorScreen';
 import {useSuggestions} from '../useSuggestions';
+import {RecurrenceFields} from './RecurrenceFields';
 import {SuggestionChips} from './SuggestionChips';
 
 const USER_EDIT = {shouldDirty: true, shouldValidate: true};
@@ -100,6 +101,7 @@ export function DetailFields({form}: {form: EntryForm}): ReactElement {
           isClearable
         />
       ) : null}
+      {isUnpaid ? <RecurrenceFields form={form} /> : null}
       <FormDateField
         control={control}
         name="date"
