@@ -6,6 +6,7 @@ import {loadEntries} from './entries';
 import {loadInvites} from './groups';
 import {loadLoans} from './loans';
 import {loadNotifications} from './notifications';
+import {loadSavingsClub} from './savingsClub';
 import {loadSpendingLimits} from './spendingLimits';
 
 /** One loader a feature. They run in this order. */
@@ -14,6 +15,7 @@ const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [
   loadInvites,
   loadLoans,
   loadBills,
+  loadSavingsClub,
   loadSpendingLimits,
   loadNotifications,
 ];

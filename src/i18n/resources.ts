@@ -1,6 +1,7 @@
 import enAccounts from './locales/en/accounts.json';
 import enBills from './locales/en/bills.json';
 import enCategories from './locales/en/categories.json';
+import enClubs from './locales/en/clubs.json';
 import enCommon from './locales/en/common.json';
 import enEntryDetail from './locales/en/entryDetail.json';
 import enEntryEditor from './locales/en/entryEditor.json';
@@ -24,6 +25,7 @@ import enValidation from './locales/en/validation.json';
 import filAccounts from './locales/fil/accounts.json';
 import filBills from './locales/fil/bills.json';
 import filCategories from './locales/fil/categories.json';
+import filClubs from './locales/fil/clubs.json';
 import filCommon from './locales/fil/common.json';
 import filEntryDetail from './locales/fil/entryDetail.json';
 import filEntryEditor from './locales/fil/entryEditor.json';
@@ -51,6 +53,7 @@ export const resources = {
     accounts: enAccounts,
     bills: enBills,
     categories: enCategories,
+    clubs: enClubs,
     common: enCommon,
     entryDetail: enEntryDetail,
     entryEditor: enEntryEditor,
@@ -76,6 +79,7 @@ export const resources = {
     accounts: filAccounts,
     bills: filBills,
     categories: filCategories,
+    clubs: filClubs,
     common: filCommon,
     entryDetail: filEntryDetail,
     entryEditor: filEntryEditor,

@@ -12,6 +12,7 @@ import {SessionLoadingScreen} from '../screens/SessionLoadingScreen/SessionLoadi
 import {accountScreens} from './accountScreens';
 import {billScreens} from './billScreens';
 import {categoryScreens} from './categoryScreens';
+import {clubScreens} from './clubScreens';
 import {groupScreens, inviteLinkScreen} from './groupScreens';
 import {entryScreens} from './entryScreens';
 import {historyScreens} from './historyScreens';
@@ -33,6 +34,7 @@ const signedInScreens = (
     {accountScreens}
     {billScreens}
     {categoryScreens}
+    {clubScreens}
     {groupScreens}
     {entryScreens}
     {historyScreens}

@@ -40,6 +40,12 @@ export const menuItems: MenuItem[] = [
     route: 'ProfitShares',
     isAvailable: ({isGroup}) => isGroup,
   },
+  {
+    labelKey: 'savingsClub',
+    icon: 'piggy-bank-outline',
+    route: 'SavingsClub',
+    isAvailable: ({isGroup}) => isGroup,
+  },
   {labelKey: 'categories', icon: 'shape-outline', route: 'Categories'},
   {
     labelKey: 'quickActions',

@@ -12,6 +12,7 @@ import type {BillType} from '../api/generated';
 import type {AccountParamList} from './accountScreens';
 import type {BillParamList} from './billScreens';
 import type {CategoryParamList} from './categoryScreens';
+import type {ClubParamList} from './clubScreens';
 import type {GroupParamList} from './groupScreens';
 import type {EntryParamList} from './entryScreens';
 import type {HistoryParamList} from './historyScreens';
@@ -40,6 +41,7 @@ export type RootStackParamList = MainParamList &
   AccountParamList &
   BillParamList &
   CategoryParamList &
+  ClubParamList &
   GroupParamList &
   EntryParamList &
   HistoryParamList &

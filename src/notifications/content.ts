@@ -17,7 +17,10 @@ export interface Description {
 
 const HOME_ROUTE: AppRoute = {name: 'Tabs', params: {screen: 'Home'}};
 
-function getReminderRoute({entryId}: Reminder): AppRoute {
+function getReminderRoute({kind, entryId}: Reminder): AppRoute {
+  if (kind === 'club_contribution') {
+    return {name: 'SavingsClub'};
+  }
   return entryId ? {name: 'EntryDetail', params: {entryId}} : HOME_ROUTE;
 }
 

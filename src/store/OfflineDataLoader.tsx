@@ -9,6 +9,7 @@ import {selectCurrentSpace, selectSpaces} from './selectors';
 const SPACE_ENDPOINTS = [
   'getHome',
   'getBillOverview',
+  'getSavingsClub',
   'listCategories',
   'listPeople',
   'listSuggestions',
@@ -33,6 +34,7 @@ export function OfflineDataLoader(): null {
     hasSession && currentSpaceId ? {spaceId: currentSpaceId} : skipToken;
   api.endpoints.getHome.useQuerySubscription(spaceArgs);
   api.endpoints.getBillOverview.useQuerySubscription(spaceArgs);
+  api.endpoints.getSavingsClub.useQuerySubscription(spaceArgs);
   api.endpoints.listCategories.useQuerySubscription(spaceArgs);
   api.endpoints.listPeople.useQuerySubscription(spaceArgs);
   api.endpoints.listSuggestions.useQuerySubscription(spaceArgs);

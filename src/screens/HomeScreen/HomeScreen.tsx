@@ -6,6 +6,7 @@ import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {InvitationBanners} from '../../navigation/InvitationBanners';
 import {TabScreen} from '../../navigation/TabScreen';
 import {DueRow} from './partials/DueRow';
+import {ClubSummary} from './partials/ClubSummary';
 import {FirstAccountCard} from './partials/FirstAccountCard';
 import {GroupChecklist} from './partials/GroupChecklist';
 import {HomeSkeleton} from './partials/HomeSkeleton';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
         {summary => (
           <>
             <SummaryCards summary={summary} />
+            {isGroup ? <ClubSummary /> : null}
             {summary.overdrawnAccounts.map(account => (
               <OverdrawnBanner key={account.id} account={account} />
             ))}
