@@ -1,6 +1,7 @@
 import axios, {isAxiosError, type AxiosRequestConfig} from 'axios';
 import openApi from '../server/openapi.json';
 import type {api} from '../src/api/generated';
+import {isPhotoUpload, toFormData} from '../src/api/photoUpload';
 
 type Endpoints = typeof api.endpoints;
 
@@ -66,7 +67,7 @@ function buildRequest(
     } else if (parameter) {
       params[name] = value;
     } else {
-      data = value;
+      data = isPhotoUpload(value) ? toFormData(value) : value;
     }
   }
   return {method: operation.method, url, params, data};

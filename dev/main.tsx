@@ -11,6 +11,7 @@ import {
   reminderScheduler,
 } from './standIns/notifications';
 import {photoPicker} from './standIns/photoPicker';
+import {photoStore} from './standIns/photoStore';
 import {qrScanner} from './standIns/qrScanner';
 import {storage} from './standIns/storage';
 import {tokenStore} from './standIns/tokenStore';
@@ -24,6 +25,7 @@ const services: Services = {
   networkMonitor,
   notificationPresenter,
   photoPicker,
+  photoStore,
   pushGateway: new LiveSocket(apiUrl, networkMonitor),
   qrScanner,
   reminderScheduler,

@@ -120,6 +120,7 @@ export function buildEntry(
     parentEntryId: null,
     reversedEntryId: null,
     isBalanceCountOffset: false,
+    receipts: [],
     version: 1,
     createdAt: NOW.toISOString(),
     ...overrides,

@@ -7,6 +7,7 @@ import {loadInvites} from './groups';
 import {loadLoans} from './loans';
 import {loadNotifications} from './notifications';
 import {loadSavingsClub} from './savingsClub';
+import {loadReceipts} from './receipts';
 import {loadSpendingLimits} from './spendingLimits';
 
 /** One loader a feature. They run in this order. */
@@ -16,6 +17,7 @@ const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [
   loadLoans,
   loadBills,
   loadSavingsClub,
+  loadReceipts,
   loadSpendingLimits,
   loadNotifications,
 ];

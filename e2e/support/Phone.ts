@@ -1,5 +1,5 @@
 import {readFile} from 'node:fs/promises';
-import type {Locator, Page, Route} from '@playwright/test';
+import type {FileChooser, Locator, Page, Route} from '@playwright/test';
 import {
   API_PROXY_PATH,
   APP_KEY_PREFIX,
@@ -99,13 +99,13 @@ export class Phone {
   /** Taps `button` and answers the photo picker that it opens. */
   async pickPhotoWith(
     button: Locator,
-    photoPath = SAMPLE_PHOTO_PATH,
+    file: Parameters<FileChooser['setFiles']>[0] = SAMPLE_PHOTO_PATH,
   ): Promise<void> {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       button.click(),
     ]);
-    await chooser.setFiles(photoPath);
+    await chooser.setFiles(file);
   }
 
   /** Shows a QR code that holds `text` to the open scanner. */

@@ -137,6 +137,8 @@ pub enum ApiError {
     EntryNotReversible,
     #[error("a reversed entry or a mirror cannot be edited")]
     EntryNotEditable,
+    #[error("the entry already has {limit} receipts")]
+    TooManyReceipts { limit: usize },
 
     // Bills and receivables
     #[error("`amountCentavos` exceeds the unpaid amount")]

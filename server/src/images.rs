@@ -39,6 +39,25 @@ impl PhotoUpload {
             .await?
             .map_err(|_| ApiError::InvalidImage)
     }
+
+    /// Returns the result of [`Self::convert_to_jpeg`] and a smaller copy, from one decoding.
+    pub async fn convert_with_thumbnail(
+        self,
+        max_side_pixels: u32,
+        thumbnail_side_pixels: u32,
+    ) -> ApiResult<(Jpeg, Jpeg)> {
+        let convert = move || -> ImageResult<_> {
+            let image = decode_image(&self.photo, max_side_pixels)?;
+            let photo = encode_jpeg(&image)?;
+            Ok((
+                photo,
+                encode_jpeg(&reduce_image(image, thumbnail_side_pixels))?,
+            ))
+        };
+        run_blocking(convert)
+            .await?
+            .map_err(|_| ApiError::InvalidImage)
+    }
 }
 
 impl<S: Send + Sync> FromRequest<S> for PhotoUpload {
@@ -90,12 +109,17 @@ fn decode_image(file: &[u8], max_side_pixels: u32) -> ImageResult<DynamicImage> 
     // `from_decoder` allocates the output buffer without checking `max_alloc`.
     limits.reserve(decoder.total_bytes())?;
     let orientation = decoder.orientation()?;
-    let mut image = DynamicImage::from_decoder(decoder)?;
-    if image.width().max(image.height()) > max_side_pixels {
-        image = image.thumbnail(max_side_pixels, max_side_pixels);
-    }
+    let mut image = reduce_image(DynamicImage::from_decoder(decoder)?, max_side_pixels);
     image.apply_orientation(orientation);
     Ok(image)
+}
+
+fn reduce_image(image: DynamicImage, max_side_pixels: u32) -> DynamicImage {
+    if image.width().max(image.height()) > max_side_pixels {
+        image.thumbnail(max_side_pixels, max_side_pixels)
+    } else {
+        image
+    }
 }
 
 /// JPEG has no alpha channel, so the image is drawn on white.

@@ -41,6 +41,7 @@ pub mod problem;
 pub mod profit_shares;
 pub mod quick_actions;
 pub mod rate_limit;
+pub mod receipts;
 pub mod reminders;
 pub mod repeating_bills;
 pub mod reports;

@@ -25,6 +25,7 @@ fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::people::routes())
         .merge(crate::profit_shares::routes())
         .merge(crate::quick_actions::routes())
+        .merge(crate::receipts::routes())
         .merge(crate::repeating_bills::routes())
         .merge(crate::reports::routes())
         .merge(crate::savings_clubs::routes())

@@ -7,6 +7,7 @@ export interface ClientError {
     | 'network_unreachable'
     | 'unexpected_response'
     | 'device_storage_failed'
+    | 'photo_missing'
     | 'queue_full';
   status: number | null;
 }

@@ -53,6 +53,8 @@ export interface Posting {
   editRoute?: EditRoute;
   /** The text of the Undo snackbar. */
   savedMessage: string;
+  /** Runs once the posting is on the server or waits in the queue. */
+  onAccepted?: (postingId: string) => void;
 }
 
 export interface PostingOptions<Values extends FieldValues, Output>
@@ -179,6 +181,7 @@ export function usePosting<Values extends FieldValues, Output = Values>(
       action: {label: t('undo'), onPress: () => queue.undo(id)},
       durationMs: UNDO_DURATION_MS,
     });
+    posting.onAccepted?.(id);
     skipPrompt();
     (options.onSaved ?? closeScreen)(id);
   }

@@ -5,7 +5,7 @@ import type {QueueSender} from '../store/queue/QueueSender';
 
 export type Queue = Pick<
   QueueSender,
-  'submit' | 'undo' | 'discard' | 'resend' | 'retryNow'
+  'submit' | 'queueUpload' | 'undo' | 'discard' | 'resend' | 'retryNow'
 >;
 
 /** The offline queue. Its functions stay valid after the calling screen closes. */

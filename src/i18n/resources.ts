@@ -19,6 +19,7 @@ import enPersonPicker from './locales/en/personPicker.json';
 import enPosting from './locales/en/posting.json';
 import enProfile from './locales/en/profile.json';
 import enProfitShare from './locales/en/profitShare.json';
+import enReceipts from './locales/en/receipts.json';
 import enReports from './locales/en/reports.json';
 import enSignIn from './locales/en/signIn.json';
 import enValidation from './locales/en/validation.json';
@@ -43,6 +44,7 @@ import filPersonPicker from './locales/fil/personPicker.json';
 import filPosting from './locales/fil/posting.json';
 import filProfile from './locales/fil/profile.json';
 import filProfitShare from './locales/fil/profitShare.json';
+import filReceipts from './locales/fil/receipts.json';
 import filReports from './locales/fil/reports.json';
 import filSignIn from './locales/fil/signIn.json';
 import filValidation from './locales/fil/validation.json';
@@ -71,6 +73,7 @@ export const resources = {
     posting: enPosting,
     profile: enProfile,
     profitShare: enProfitShare,
+    receipts: enReceipts,
     reports: enReports,
     signIn: enSignIn,
     validation: enValidation,
@@ -97,6 +100,7 @@ export const resources = {
     posting: filPosting,
     profile: filProfile,
     profitShare: filProfitShare,
+    receipts: filReceipts,
     reports: filReports,
     signIn: filSignIn,
     validation: filValidation,

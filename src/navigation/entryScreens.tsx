@@ -6,6 +6,8 @@ import type {
   EditorType,
   EntryFormValues,
 } from '../screens/EntryEditorScreen/entryForm';
+import {ReceiptViewerScreen} from '../screens/ReceiptViewerScreen/ReceiptViewerScreen';
+import type {ReceiptPhoto} from '../utils/receipts';
 import {formScreenOptions, RootStack} from './rootStack';
 
 export interface EntryEditorParams {
@@ -25,6 +27,12 @@ export type EntryParamList = {
   /** `summary` is the list row, shown offline and until the detail loads. */
   EntryDetail: {entryId: string; summary?: EntrySummary};
   EditEntry: Pick<EntryDetail, 'entry' | 'permissions'>;
+  ReceiptViewer: {
+    photos: ReceiptPhoto[];
+    initialIndex: number;
+    /** The photos' entry, for a user who may remove them. */
+    changeableEntryId?: string;
+  };
 };
 
 export const entryScreens = (
@@ -39,6 +47,12 @@ export const entryScreens = (
       name="EditEntry"
       component={EditEntryScreen}
       options={formScreenOptions}
+    />
+    <RootStack.Screen
+      name="ReceiptViewer"
+      component={ReceiptViewerScreen}
+      // A horizontal swipe changes the photo, so it must not close the screen.
+      options={{animation: 'fade', gestureEnabled: false}}
     />
   </RootStack.Group>
 );

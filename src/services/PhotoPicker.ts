@@ -6,6 +6,8 @@ export interface PickedPhoto {
   name: string;
   /** The MIME type. */
   type: string;
+  /** In bytes, if the picker reports it. */
+  size?: number;
 }
 
 export interface PhotoRequest {

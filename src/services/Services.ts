@@ -4,6 +4,7 @@ import type {KeyValueStorage} from './KeyValueStorage';
 import type {NetworkMonitor} from './NetworkMonitor';
 import type {NotificationPresenter} from './NotificationPresenter';
 import type {PhotoPicker} from './PhotoPicker';
+import type {PhotoStore} from './PhotoStore';
 import type {PushGateway} from './PushGateway';
 import type {QrScanner} from './QrScanner';
 import type {ReminderScheduler} from './ReminderScheduler';
@@ -18,6 +19,7 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   notificationPresenter: NotificationPresenter;
   photoPicker: PhotoPicker;
+  photoStore: PhotoStore;
   pushGateway: PushGateway;
   qrScanner: QrScanner;
   reminderScheduler: ReminderScheduler;

@@ -15,7 +15,8 @@ import {cacheMiddleware} from './cacheMiddleware';
 import {connectivitySlice} from './connectivitySlice';
 import {JsonStorage} from './JsonStorage';
 import {preferencesSlice} from './preferencesSlice';
-import {queueSlice} from './queue/queueSlice';
+import {operationsRemoved, queueSlice} from './queue/queueSlice';
+import {deleteStoredPhotos} from './queue/storedPhotos';
 import {eraseSession} from './session';
 import {sessionEnded, sessionSlice} from './sessionSlice';
 
@@ -29,7 +30,7 @@ const rootReducer = combineSlices(
 );
 
 export interface ThunkExtra {
-  services: Pick<Services, 'apiUrl' | 'tokenStore'>;
+  services: Pick<Services, 'apiUrl' | 'photoStore' | 'tokenStore'>;
   storage: JsonStorage;
 }
 
@@ -46,7 +47,7 @@ export type AppThunk<Result = void> = ThunkAction<
 >;
 
 export function createStore(
-  services: Pick<Services, 'apiUrl' | 'storage' | 'tokenStore'>,
+  services: Pick<Services, 'apiUrl' | 'photoStore' | 'storage' | 'tokenStore'>,
 ): AppStore {
   addCacheTags();
   const extra: ThunkExtra = {
@@ -62,6 +63,15 @@ export function createStore(
       if (credentials) {
         await dispatch(eraseSession(credentials.userId));
       }
+    },
+  });
+  listeners.startListening({
+    actionCreator: operationsRemoved,
+    effect: async ({payload: ids}, {dispatch, getOriginalState}) => {
+      const {queue} = getOriginalState();
+      await dispatch(
+        deleteStoredPhotos(queue.filter(({id}) => ids.includes(id))),
+      );
     },
   });
 

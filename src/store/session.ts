@@ -2,6 +2,7 @@ import {api, type User} from '../api/generated';
 import {photoApi} from '../api/photoApi';
 import type {AppThunk} from './createStore';
 import {preferencesChanged} from './preferencesSlice';
+import {deleteStoredPhotos} from './queue/storedPhotos';
 import {sessionEnded, sessionStarted, type Credentials} from './sessionSlice';
 import {
   getCacheItem,
@@ -82,7 +83,10 @@ export function signOut({deletesQueue}: SignOutOptions = {}): AppThunk<
   Promise<void>
 > {
   return async (dispatch, getState, {storage}) => {
-    const {credentials} = getState().session;
+    const {
+      queue,
+      session: {credentials},
+    } = getState();
     if (!credentials) {
       return;
     }
@@ -93,6 +97,7 @@ export function signOut({deletesQueue}: SignOutOptions = {}): AppThunk<
     dispatch(sessionEnded());
     if (deletesQueue) {
       await storage.remove(getQueueItem(credentials.userId));
+      await dispatch(deleteStoredPhotos(queue));
     }
   };
 }

@@ -4,6 +4,7 @@ import {FakeFileSharer} from './FakeFileSharer';
 import {FakeNetworkMonitor} from './FakeNetworkMonitor';
 import {FakeNotificationPresenter} from './FakeNotificationPresenter';
 import {FakePhotoPicker} from './FakePhotoPicker';
+import {FakePhotoStore} from './FakePhotoStore';
 import {FakePushGateway} from './FakePushGateway';
 import {FakeQrScanner} from './FakeQrScanner';
 import {FakeReminderScheduler} from './FakeReminderScheduler';
@@ -22,6 +23,7 @@ export function createFakeServices() {
     networkMonitor: new FakeNetworkMonitor(),
     notificationPresenter: new FakeNotificationPresenter(),
     photoPicker: new FakePhotoPicker(),
+    photoStore: new FakePhotoStore(),
     pushGateway: new FakePushGateway(),
     qrScanner: new FakeQrScanner(),
     reminderScheduler: new FakeReminderScheduler(),

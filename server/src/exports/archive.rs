@@ -1,4 +1,4 @@
-//! Writes each of [`TABLES`] as a CSV file into one zip.
+//! Writes each of [`TABLES`] as a CSV file, and the receipt photos, into one zip.
 
 use std::{borrow::Cow, io::Write};
 
@@ -43,6 +43,16 @@ pub fn write_archive(
         archive.start_file(table.file_name, options)?;
         archive.write_all(BYTE_ORDER_MARK.as_bytes())?;
         write_table(snapshot, membership, table, &mut archive)?;
+    }
+    let receipts = sqlx::query!(
+        r#"SELECT file_name AS "file_name!", jpeg AS "jpeg!" FROM receipt_files WHERE space_id = $1"#,
+        membership.space_id,
+    )
+    .fetch(snapshot);
+    for receipt in iterate_blocking(receipts) {
+        let receipt = receipt?;
+        archive.start_file(receipt.file_name, options)?;
+        archive.write_all(&receipt.jpeg)?;
     }
     archive.finish()?;
     Ok(())

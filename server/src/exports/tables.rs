@@ -23,6 +23,7 @@ pub const TABLES: &[Table] = &[
     table!("people"),
     table!("entries"),
     table!("entry_lines"),
+    table!("receipts"),
     table!("bills"),
     table!("repeating_bills"),
     table!("loans_and_repayments"),

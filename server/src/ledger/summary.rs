@@ -15,6 +15,7 @@ use crate::{
     error::{ApiError, ApiResult},
     money::Centavos,
     person_summary::{PersonSummary, load_person_summaries_by_id},
+    receipts::Receipt,
 };
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
@@ -61,6 +62,8 @@ pub struct EntrySummary {
     pub reversed_entry_id: Option<Uuid>,
     /// True for an adjustment that cancels money which a balance count already included.
     pub is_balance_count_offset: bool,
+    /// Oldest first, at most 3.
+    pub receipts: Vec<Receipt>,
     pub version: i32,
     pub created_at: DateTime<Utc>,
 }
@@ -113,6 +116,7 @@ struct EntryRow {
     parent_entry_id: Option<Uuid>,
     reversed_entry_id: Option<Uuid>,
     balance_count_id: Option<Uuid>,
+    receipt_ids: Vec<Uuid>,
     version: i32,
     created_at: DateTime<Utc>,
 }
@@ -165,7 +169,11 @@ pub async fn load_entry_summaries(
                           'direction', direction, 'amount_centavos', amount_centavos
                       )
                       FROM entry_lines WHERE entry_id = entries.id ORDER BY position
-                  )) AS "lines!: Json<Vec<LineRow>>"
+                  )) AS "lines!: Json<Vec<LineRow>>",
+                  ARRAY(
+                      SELECT id FROM receipts
+                      WHERE entry_id = entries.id AND NOT is_removed ORDER BY sequence
+                  ) AS "receipt_ids!"
            FROM entries
            WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND space_id IS NOT DISTINCT FROM $1
            ORDER BY array_position($2, id)"#,
@@ -180,7 +188,7 @@ pub async fn load_entry_summaries(
     person_ids.dedup();
     let people = load_person_summaries_by_id(connection, space_id, &person_ids).await?;
     rows.into_iter()
-        .map(|row| row.into_summary(&people))
+        .map(|row| row.into_summary(space_id, &people))
         .collect()
 }
 
@@ -197,7 +205,11 @@ impl EntryRow {
         .flatten()
     }
 
-    fn into_summary(self, people: &HashMap<Uuid, PersonSummary>) -> ApiResult<EntrySummary> {
+    fn into_summary(
+        self,
+        space_id: Uuid,
+        people: &HashMap<Uuid, PersonSummary>,
+    ) -> ApiResult<EntrySummary> {
         let find_person = |person_id: Option<Uuid>| people.get(&person_id?).cloned();
         let net = self
             .lines
@@ -233,6 +245,11 @@ impl EntryRow {
             parent_entry_id: self.parent_entry_id,
             reversed_entry_id: self.reversed_entry_id,
             is_balance_count_offset: self.balance_count_id.is_some(),
+            receipts: self
+                .receipt_ids
+                .into_iter()
+                .map(|id| Receipt::new(space_id, id))
+                .collect(),
             version: self.version,
             created_at: self.created_at,
         })

@@ -47,6 +47,7 @@ pub const PERSON_REFERENCES: &[(&str, &str)] = &[
     ("postings", "created_by"),
     ("profit_share_lines", "person_id"),
     ("quick_actions", "person_id"),
+    ("receipts", "created_by"),
     ("reminders", "person_id"),
     ("repeating_bills", "created_by"),
     ("repeating_bills", "edited_by"),

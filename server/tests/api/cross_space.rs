@@ -379,3 +379,36 @@ async fn naming_ones_own_space_does_not_undo_or_reverse_a_foreign_entry(pool: Pg
 
     assert_eq!(group.get_balance(cash_id).await, 80_000);
 }
+
+#[sqlx::test]
+async fn a_foreign_receipt_cannot_be_read_added_or_removed(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let group = app.create_group().await;
+    let other_group = app
+        .create_group_for(&group.manager, "Other", GroupPurpose::Business)
+        .await;
+    let own_entry_id = RecordIds::create_in(&app, &group, "Ben").await.entry;
+    let entry_id = RecordIds::create_in(&app, &other_group, "Cora").await.entry;
+    let receipt_id = other_group.create_receipt(entry_id).await;
+    let photo_path = format!("/receipts/{receipt_id}/photo");
+    let thumbnail_path = format!("/receipts/{receipt_id}/thumbnail");
+
+    for request in [
+        group.manager.get(&group.path(&photo_path)),
+        group.manager.get(&group.path(&thumbnail_path)),
+        group.put_receipt(entry_id, Uuid::new_v4()),
+        group.delete_receipt(entry_id, receipt_id),
+    ] {
+        request.await.assert_status_not_found();
+    }
+    group
+        .delete_receipt(own_entry_id, receipt_id)
+        .await
+        .assert_status_success();
+
+    group
+        .manager
+        .get(&other_group.path(&photo_path))
+        .await
+        .assert_status_ok();
+}

@@ -21,6 +21,7 @@ mod people;
 mod process;
 mod profile;
 mod profit_shares;
+mod receipts;
 mod reports;
 mod savings_clubs;
 mod sign_in;

@@ -1,31 +1,16 @@
-use std::io::Cursor;
-
-use axum::http::Method;
-use axum_test::{
-    TestResponse,
-    multipart::{MultipartForm, Part},
-};
+use axum_test::TestResponse;
 use image::{DynamicImage, GenericImageView, ImageEncoder, ImageFormat, codecs::jpeg::JpegEncoder};
 use kaha_server::membership::Role;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::support::{Client, ResponseExt, TestApp};
+use crate::support::{Client, ResponseExt, TestApp, receipts::build_transparent_png};
 
 /// A TIFF header and one tag: Orientation = 6, a quarter turn clockwise.
 const ROTATED_EXIF: &[u8] = b"II*\0\x08\0\0\0\x01\0\x12\x01\x03\0\x01\0\0\0\x06\0\0\0\0\0\0\0";
 
-fn build_transparent_png(width: u32, height: u32) -> Vec<u8> {
-    let mut file = Cursor::new(Vec::new());
-    DynamicImage::new_rgba8(width, height)
-        .write_to(&mut file, ImageFormat::Png)
-        .unwrap();
-    file.into_inner()
-}
-
 async fn upload_photo(user: &Client, file: Vec<u8>) -> TestResponse {
-    let form = MultipartForm::new().add_part("photo", Part::bytes(file).file_name("photo"));
-    user.request(Method::PUT, "/me/photo").multipart(form).await
+    user.put_photo("/me/photo", file).await
 }
 
 /// Returns the photo's URL.

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {i18n} from '../../i18n/i18n';
 import type {ListedEntry} from '../../store/queue/pendingEntries';
 import {formatRelativeDate, type CalendarDate} from '../../utils/dates';
 import {
@@ -15,11 +16,13 @@ import {formatCentavos} from '../../utils/money';
 import {Amount} from '../atoms/Amount';
 import {Avatar} from '../atoms/Avatar';
 import {Badge} from '../atoms/Badge';
+import {Icon} from '../atoms/Icon';
 import {IconTile} from '../atoms/IconTile';
 import {Text} from '../atoms/Text';
 import {ListRow} from '../molecules/ListRow';
 
 const AVATAR_SIZE = 18;
+const MARKER_SIZE = 16;
 const NO_BREAK_SPACE = '\u00a0';
 
 export interface EntryRowProps {
@@ -46,6 +49,7 @@ export function EntryRow({
   onPress,
 }: EntryRowProps): ReactElement {
   const {author, note} = entry;
+  const hasReceipt = entry.receipts.length > 0;
   const badge = findEntryBadge(entry);
   const centavos = signedCentavos ?? getSignedCentavos(entry);
   const isSigned = signedCentavos !== undefined || entry.direction !== null;
@@ -64,6 +68,7 @@ export function EntryRow({
     badge?.label,
     subtitle,
     caption,
+    hasReceipt && i18n.t('receipts:marker'),
   ]
     .filter(Boolean)
     .join(', ');
@@ -101,6 +106,9 @@ export function EntryRow({
             </Text>
           ) : null}
           {badge ? <Badge {...badge} /> : null}
+          {hasReceipt ? (
+            <Icon name="paperclip" size={MARKER_SIZE} color="textMuted" />
+          ) : null}
         </>
       }
     />

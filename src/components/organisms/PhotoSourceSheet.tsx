@@ -7,7 +7,7 @@ import {DividedList} from '../molecules/ListCard';
 import {ListRow} from '../molecules/ListRow';
 import {Sheet, type SheetProps} from './Sheet';
 
-interface PhotoSourceSheetProps extends Pick<
+export interface PhotoSourceSheetProps extends Pick<
   SheetProps,
   'visible' | 'title' | 'onClose'
 > {

@@ -11,6 +11,7 @@ import {EntryActions} from './partials/EntryActions';
 import {EntryFacts} from './partials/EntryFacts';
 import {EntryHistory} from './partials/EntryHistory';
 import {EntryLines} from './partials/EntryLines';
+import {EntryReceipts} from './partials/EntryReceipts';
 import {EntrySummaryCard} from './partials/EntrySummaryCard';
 import {LinkedEntries} from './partials/LinkedEntries';
 import {UnpaidCard} from './partials/UnpaidCard';
@@ -45,6 +46,7 @@ export function EntryDetailScreen({
               <EntryActions detail={detail} />
               <EntryFacts entry={detail.entry} />
               <EntryLines lines={detail.entry.lines} />
+              <EntryReceipts entry={detail.entry} />
               <LinkedEntries detail={detail} />
               <EntryHistory detail={detail} />
             </>

@@ -18,6 +18,7 @@ import {
   type ValidEntry,
 } from './entryForm';
 import {adaptPayment, buildInitialValues, buildPosting} from './mappers';
+import {useDraftReceipts, type DraftReceipts} from './useDraftReceipts';
 
 export type EntryForm = UseFormReturn<EntryFormValues, unknown, ValidEntry>;
 
@@ -26,6 +27,7 @@ export interface EntryEditor {
   type: EditorType;
   categories: Category[];
   posting: PostingState;
+  receipts: DraftReceipts;
   changeType: (type: EditorType) => void;
   saveEntry: () => void;
 }
@@ -66,6 +68,7 @@ export function useEntryEditorScreen(
     }
   }, [hasDestinationError, payment.accountId, trigger]);
 
+  const receipts = useDraftReceipts();
   const {amount, note, counterparty, dueDate} = formState.dirtyFields;
   const isSplitEdited = isPaymentTouched && payment.splitLines.length > 0;
   const posting = usePosting({
@@ -73,7 +76,13 @@ export function useEntryEditorScreen(
     postingId,
     // Browsing types, accounts and categories loses nothing worth a question.
     isDirty: Boolean(
-      amount || note || counterparty || dueDate || isSplitEdited || isReentry,
+      amount ||
+      note ||
+      counterparty ||
+      dueDate ||
+      isSplitEdited ||
+      isReentry ||
+      receipts.photos.length,
     ),
     canSplit: true,
     onMoveFunds: move =>
@@ -95,8 +104,11 @@ export function useEntryEditorScreen(
     const category = categories.find(({id}) => id === entry.categoryId) ?? null;
     // Fix Funds saves other entries, which must not change the preselected account.
     setValue('payment', entry.payment, {shouldTouch: true});
-    return posting.submit(buildPosting(entry, getValues(), spaceId, category));
+    return posting.submit({
+      ...buildPosting(entry, getValues(), spaceId, category),
+      onAccepted: id => receipts.attachDrafts({id, note: entry.note}),
+    });
   });
 
-  return {form, type, categories, posting, changeType, saveEntry};
+  return {form, type, categories, posting, receipts, changeType, saveEntry};
 }

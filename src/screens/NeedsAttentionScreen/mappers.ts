@@ -2,7 +2,7 @@ import {getErrorMessage} from '../../api/errors';
 import type {PersonSummary, Space} from '../../api/generated';
 import type {IconName} from '../../components/atoms/Icon';
 import {i18n} from '../../i18n/i18n';
-import {isRefused} from '../../store/queue/operations';
+import {isRefused, isUpload} from '../../store/queue/operations';
 import {toListedEntry} from '../../store/queue/pendingEntries';
 import type {QueuedOperation} from '../../store/queue/types';
 import {formatDate} from '../../utils/dates';
@@ -35,7 +35,7 @@ function describeOperation(
   operation: QueuedOperation,
   author: PersonSummary,
 ): Description {
-  const {account, entry: entryPreview, person} = operation.preview;
+  const {account, entry: entryPreview, person, receipt} = operation.preview;
   if (entryPreview) {
     const entry = toListedEntry(operation, entryPreview, author);
     return {
@@ -68,9 +68,9 @@ function describeOperation(
         details: [i18n.t('needsAttention:newPerson')],
       }
     : {
-        icon: 'paperclip',
-        title: i18n.t('needsAttention:attachment'),
-        details: [],
+        icon: 'receipt-text-outline',
+        title: i18n.t('needsAttention:receiptPhoto'),
+        details: [receipt?.entryNote ?? null],
       };
 }
 
@@ -101,8 +101,8 @@ export function listRefusedItems(
         .filter(Boolean)
         .join(' · '),
       reason: describeReason(operation, space !== undefined),
-      blockedCount: queue.filter(({dependsOn}) =>
-        dependsOn.includes(operation.id),
+      blockedCount: queue.filter(
+        other => !isUpload(other) && other.dependsOn.includes(operation.id),
       ).length,
       canEdit: canResend && operation.editRoute !== undefined,
       canResend,

@@ -9,6 +9,7 @@ import {useQueue} from '../../hooks/useQueue';
 import {useSpaces} from '../../hooks/useSpaces';
 import {useServices} from '../../services/ServicesContext';
 import {useAppSelector} from '../../store/hooks';
+import {isUpload} from '../../store/queue/operations';
 import {formatShareText, listRefusedItems, type RefusedItem} from './mappers';
 
 export interface RefusedItemActions {
@@ -47,7 +48,7 @@ export function useNeedsAttentionScreen(): NeedsAttentionScreenModel {
     const isConfirmed =
       operation.isUndone ||
       (await confirm({
-        title: t('discardTitle'),
+        title: t(isUpload(operation) ? 'discardPhotoTitle' : 'discardTitle'),
         message: t('discardMessage', {title}),
         confirmLabel: t('discard'),
         isDestructive: true,

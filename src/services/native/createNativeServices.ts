@@ -7,6 +7,7 @@ import {fileSharer} from './fileSharer';
 import {networkMonitor} from './networkMonitor';
 import {createNotificationPresenter} from './notificationPresenter';
 import {photoPicker} from './photoPicker';
+import {photoStore} from './photoStore';
 import {createPushGateway} from './pushGateway';
 import {qrScanner} from './qrScanner';
 import {createReminderScheduler} from './reminderScheduler';
@@ -22,6 +23,7 @@ export function createNativeServices(apiUrl: string): Services {
     networkMonitor,
     notificationPresenter: createNotificationPresenter(installationStorage),
     photoPicker,
+    photoStore,
     pushGateway: createPushGateway(
       new LiveSocket(baseUrl, networkMonitor),
       () => fetchAlertsInBackground(services),

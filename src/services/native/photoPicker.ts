@@ -23,7 +23,12 @@ function toPhotoResult(response: ImagePickerResponse): PhotoResult {
     !asset.type || asset.type === 'image/jpg' ? 'image/jpeg' : asset.type;
   return {
     status: 'picked',
-    photo: {uri: asset.uri, name: asset.fileName ?? 'photo', type},
+    photo: {
+      uri: asset.uri,
+      name: asset.fileName ?? 'photo',
+      type,
+      size: asset.fileSize,
+    },
   };
 }
 

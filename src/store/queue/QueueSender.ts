@@ -9,8 +9,10 @@ import {
   findNextOperation,
   isTransient,
   isUnsent,
+  isUpload,
   listAttachmentIds,
   listDependencyIds,
+  type OperationKind,
 } from './operations';
 import {
   operationChanged,
@@ -35,16 +37,30 @@ interface Submission {
   replaced: QueuedOperation | undefined;
 }
 
-/** Sends the queue's operations one at a time, in order, until each is acknowledged or refused. */
+/** The sending state of one kind of operation. */
+interface Worker {
+  kind: OperationKind;
+  isSending: boolean;
+  failureCount: number;
+  internalErrorCount: number;
+  retryTimer?: ReturnType<typeof setTimeout>;
+}
+
+function createWorker(kind: OperationKind): Worker {
+  return {kind, isSending: false, failureCount: 0, internalErrorCount: 0};
+}
+
+/**
+ * Sends the queue's operations one at a time, in order, until each is acknowledged or refused.
+ * Uploads have their own worker, so a slow or failing one never delays a record.
+ */
 export class QueueSender {
   private readonly submissions = new Map<string, Submission>();
   /** Refetched once when sending pauses, not after each of many operations. */
   private readonly changedSpaceIds = new Set<string>();
+  private readonly recordWorker = createWorker('record');
+  private readonly uploadWorker = createWorker('upload');
   private isStarted = false;
-  private isSending = false;
-  private failureCount = 0;
-  private internalErrorCount = 0;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly store: AppStore) {}
 
@@ -62,7 +78,8 @@ export class QueueSender {
     return () => {
       this.isStarted = false;
       unsubscribe();
-      clearTimeout(this.retryTimer);
+      clearTimeout(this.recordWorker.retryTimer);
+      clearTimeout(this.uploadWorker.retryTimer);
       this.finishSubmissions();
     };
   }
@@ -81,7 +98,8 @@ export class QueueSender {
     }
     if (
       !existing &&
-      this.getQueue().filter(isUnsent).length >= MAX_UNSENT_COUNT
+      this.getQueue().filter(item => isUnsent(item) && !isUpload(item))
+        .length >= MAX_UNSENT_COUNT
     ) {
       return Promise.resolve({
         status: 'refused',
@@ -92,6 +110,10 @@ export class QueueSender {
     this.enqueue(operation, existing);
     return result;
   };
+
+  /** Stores an upload. Nobody waits for its answer, so a refusal goes to Needs attention. */
+  queueUpload = (operation: Operation): Promise<void> =>
+    this.enqueue(operation, undefined);
 
   /** Removes an entry that the server cannot have; otherwise queues its deletion. */
   undo = (id: string): void => {
@@ -125,10 +147,7 @@ export class QueueSender {
 
   /** Sends without waiting for the end of the backoff. */
   retryNow = (): void => {
-    clearTimeout(this.retryTimer);
-    if (!this.isSending) {
-      this.sendAll();
-    }
+    this.sendAll(this.recordWorker);
   };
 
   private openSubmission(
@@ -179,21 +198,29 @@ export class QueueSender {
     }
   }
 
-  private async sendAll(): Promise<void> {
-    this.isSending = true;
+  private async sendAll(worker: Worker): Promise<void> {
+    clearTimeout(worker.retryTimer);
+    if (worker.isSending) {
+      return;
+    }
+    worker.isSending = true;
     let canContinue = true;
     while (canContinue) {
-      const operation = findNextOperation(this.getQueue());
+      const operation = findNextOperation(this.getQueue(), worker.kind);
       const {isOnline} = this.store.getState().connectivity;
       canContinue =
         this.isStarted &&
         isOnline &&
         operation !== undefined &&
-        (await this.attempt(operation.id));
+        (await this.attempt(worker, operation.id));
     }
-    this.isSending = false;
+    worker.isSending = false;
     this.invalidateChangedSpaces();
-    this.finishSubmissions();
+    if (worker === this.recordWorker) {
+      this.finishSubmissions();
+      // An upload waits for its entry, so the uploads start when the records pause.
+      this.sendAll(this.uploadWorker);
+    }
   }
 
   private invalidateChangedSpaces(): void {
@@ -205,7 +232,7 @@ export class QueueSender {
   }
 
   /** Resolves to false after a failure that has scheduled a retry. */
-  private async attempt(id: string): Promise<boolean> {
+  private async attempt(worker: Worker, id: string): Promise<boolean> {
     const credentials = this.getCredentials();
     this.store.dispatch(operationChanged({id, isAttempted: true}));
     // Waits for the write of the Save. `enqueue` handles its failure.
@@ -230,32 +257,33 @@ export class QueueSender {
       return true;
     }
     if ('error' in result) {
-      return this.handleError(id, result.error, allowOverdraft);
+      return this.handleError(worker, id, result.error, allowOverdraft);
     }
-    this.resetBackoff();
+    this.resetBackoff(worker);
     this.store.dispatch(operationChanged({id, status: 'acknowledged'}));
     this.submissions.get(id)?.finish({status: 'saved', ...result});
     return true;
   }
 
   private handleError(
+    worker: Worker,
     id: string,
     error: RequestError,
     wasOverdraftAllowed: boolean,
   ): boolean {
-    this.internalErrorCount += error.status === 500 ? 1 : 0;
+    worker.internalErrorCount += error.status === 500 ? 1 : 0;
     if (
       isTransient(error) &&
-      this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT
+      worker.internalErrorCount < MAX_INTERNAL_ERROR_COUNT
     ) {
-      const delayMs = MIN_RETRY_DELAY_MS * 2 ** this.failureCount++;
-      this.retryTimer = setTimeout(
-        this.retryNow,
+      const delayMs = MIN_RETRY_DELAY_MS * 2 ** worker.failureCount++;
+      worker.retryTimer = setTimeout(
+        () => this.sendAll(worker),
         Math.min(delayMs, MAX_RETRY_DELAY_MS),
       );
       return false;
     }
-    this.resetBackoff();
+    this.resetBackoff(worker);
     // The editor closed during the request, so the next attempt allows the overdraft.
     const isOverdraftNowAllowed =
       error.code === 'insufficient_funds' &&
@@ -282,9 +310,9 @@ export class QueueSender {
     this.submissions.forEach(({finish}) => finish({status: 'pending'}));
   }
 
-  private resetBackoff(): void {
-    this.failureCount = 0;
-    this.internalErrorCount = 0;
+  private resetBackoff(worker: Worker): void {
+    worker.failureCount = 0;
+    worker.internalErrorCount = 0;
   }
 
   private removeOperations(ids: string[]): void {

@@ -1,12 +1,18 @@
 import type {RequestError} from '../../api/requestError';
 import type {Operation, QueuedOperation} from './types';
 
+export type OperationKind = 'record' | 'upload';
+
 export function isUnsent({status}: QueuedOperation): boolean {
   return status !== 'acknowledged';
 }
 
 export function isRefused({status}: QueuedOperation): boolean {
   return status === 'refused';
+}
+
+export function isUpload({preview}: Operation): boolean {
+  return preview.receipt !== undefined;
 }
 
 /** The unsent operations whose ids occur in the arguments of `operation`. */
@@ -21,36 +27,35 @@ export function listDependencyIds(
     .filter(id => id !== operation.id && argsText.includes(id));
 }
 
-/** The first queued operation that waits for no other. A refusal blocks only its dependents. */
+/** The first queued upload, or the first other queued operation, that waits for no other. A refusal blocks only its dependents. */
 export function findNextOperation(
   queue: QueuedOperation[],
+  kind: OperationKind,
 ): QueuedOperation | undefined {
   const unsentIds = new Set(queue.filter(isUnsent).map(({id}) => id));
   return queue.find(
-    ({status, dependsOn}) =>
-      status === 'queued' && !dependsOn.some(id => unsentIds.has(id)),
+    operation =>
+      operation.status === 'queued' &&
+      isUpload(operation) === (kind === 'upload') &&
+      !operation.dependsOn.some(id => unsentIds.has(id)),
   );
 }
 
-/** The operations, such as a receipt upload, that mean nothing without the entry `entryId`. */
+/** The uploads that mean nothing without the entry `entryId`. */
 export function listAttachmentIds(
   entryId: string,
   queue: QueuedOperation[],
 ): string[] {
   return queue
-    .filter(
-      ({preview, request}) =>
-        Object.keys(preview).length === 0 &&
-        JSON.stringify(request.args).includes(entryId),
-    )
+    .filter(({preview}) => preview.receipt?.entryId === entryId)
     .map(({id}) => id);
 }
 
 /** Whether sending the same request again could succeed. */
 export function isTransient({code, status}: RequestError): boolean {
   return (
-    status === null ||
-    status >= 500 ||
+    (status === null && code !== 'photo_missing') ||
+    (status ?? 0) >= 500 ||
     status === 408 ||
     status === 429 ||
     code === 'unexpected_response'

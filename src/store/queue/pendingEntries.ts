@@ -32,6 +32,7 @@ export function toListedEntry(
     parentEntryId: null,
     reversedEntryId: null,
     isBalanceCountOffset: false,
+    receipts: [],
     version: 1,
     createdAt: new Date(savedAtMs).toISOString(),
     ...entry,

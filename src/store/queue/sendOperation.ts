@@ -2,7 +2,9 @@ import {isPlainObject} from '@reduxjs/toolkit';
 import {isRequestError, type RequestError} from '../../api/requestError';
 import {DEFERRED_INVALIDATION} from '../../api/cacheTags';
 import {api} from '../../api/generated';
+import {toPhotoUpload} from '../../api/photoUpload';
 import type {AppThunk} from '../createStore';
+import {isUpload} from './operations';
 import type {OperationRequest, QueuedOperation} from './types';
 
 export type SendResult = {response: unknown} | {error: RequestError};
@@ -44,12 +46,24 @@ export function sendOperation(
   operation: QueuedOperation,
   allowOverdraft: boolean,
 ): AppThunk<Promise<SendResult>> {
-  return async dispatch => {
+  return async (dispatch, _getState, {services}) => {
+    const photo =
+      isUpload(operation) &&
+      (await services.photoStore
+        .findPhoto(operation.id)
+        .catch(() => undefined));
+    if (photo === undefined) {
+      return {error: {code: 'photo_missing', status: null}};
+    }
+    const fileArgs = photo && {photoUpload: toPhotoUpload(photo)};
     const {endpoint, args} = buildRequest(operation, allowOverdraft);
     // `OperationRequest` has already matched the arguments to the endpoint.
     const initiate = api.endpoints[endpoint].initiate as InitiateMutation;
     const {data, error} = await dispatch(
-      initiate({...args, ...DEFERRED_INVALIDATION}, {track: false}),
+      initiate(
+        {...args, ...fileArgs, ...DEFERRED_INVALIDATION},
+        {track: false},
+      ),
     );
     if (error === undefined) {
       return {response: data};

@@ -14,11 +14,15 @@ export type MutationName = {
     : never;
 }[keyof Endpoints];
 
-/** A generated mutation with its arguments, which must survive JSON. */
+type WithoutFile<Args> = Args extends {photoUpload: unknown}
+  ? Omit<Args, 'photoUpload'>
+  : Args;
+
+/** A generated mutation with its arguments, which must survive JSON. An upload's file is added when it is sent. */
 export type OperationRequest = {
   [Name in MutationName]: {
     endpoint: Name;
-    args: Endpoints[Name]['Types']['QueryArg'];
+    args: WithoutFile<Endpoints[Name]['Types']['QueryArg']>;
   };
 }[MutationName];
 
@@ -45,6 +49,8 @@ export interface OperationPreview {
   account?: Account;
   /** A new name-only person. */
   person?: PersonSummary;
+  /** Makes the operation an upload. The `PhotoStore` holds its file under the operation's id. */
+  receipt?: {entryId: string; entryNote: string};
 }
 
 /** The screen that Edit opens in Needs attention. It must submit the same `id` again. */

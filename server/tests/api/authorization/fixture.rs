@@ -82,6 +82,10 @@ impl Fixture {
         client
     }
 
+    pub fn get_parameter(&self, name: &str) -> &str {
+        &self.parameters[name]
+    }
+
     /// Sets the value of the path or query parameter `name` in every operation.
     pub fn set_parameter(&mut self, name: &'static str, value: impl ToString) {
         self.parameters.insert(name, value.to_string());

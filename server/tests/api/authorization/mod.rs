@@ -12,6 +12,7 @@ mod ledger;
 mod loans;
 mod notifications;
 mod pay;
+mod receipts;
 mod reports;
 
 use std::collections::BTreeSet;
@@ -33,6 +34,7 @@ const EXPECTATIONS: &[Expectations] = &[
     loans::EXPECTATIONS,
     notifications::EXPECTATIONS,
     pay::EXPECTATIONS,
+    receipts::EXPECTATIONS,
     reports::EXPECTATIONS,
 ];
 
@@ -43,6 +45,7 @@ async fn create_fixture(app: &TestApp) -> Fixture {
     groups::create_records(app, &mut fixture).await;
     identity::create_records(app, &mut fixture).await;
     ledger::create_records(&mut fixture).await;
+    receipts::create_records(&mut fixture).await;
     notifications::create_records(&mut fixture).await;
     pay::create_records(&mut fixture).await;
     fixture

@@ -35,7 +35,7 @@ async fn a_sale_is_returned_with_all_that_its_row_shows(pool: PgPool) {
             }],
             "author": {"id": space.manager.person_id, "name": "Maria", "photoUrl": null},
             "lender": null, "borrower": null, "person": null, "paidCentavos": 0,
-            "parentEntryId": null, "reversedEntryId": null, "isBalanceCountOffset": false,
+            "parentEntryId": null, "reversedEntryId": null, "isBalanceCountOffset": false, "receipts": [],
             "version": 1, "createdAt": "2027-03-15T02:00:00Z",
         }])
     );

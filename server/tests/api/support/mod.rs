@@ -8,6 +8,7 @@ mod groups;
 pub mod ledger;
 pub mod loans;
 pub mod pay;
+pub mod receipts;
 pub mod simulation;
 
 pub use app::{TestApp, TestSpace, build_config};

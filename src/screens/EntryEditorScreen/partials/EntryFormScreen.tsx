@@ -12,6 +12,7 @@ import {useEntryEditorScreen} from '../useEntryEditorScreen';
 import {DetailFields} from './DetailFields';
 import {EntryAmountCard} from './EntryAmountCard';
 import {FutureDateBanner} from './FutureDateBanner';
+import {ReceiptField} from './ReceiptField';
 import {SpendingLimitHint} from './SpendingLimitHint';
 import {TransferKindField} from './TransferKindField';
 
@@ -25,7 +26,7 @@ export function EntryFormScreen({
   params,
 }: EntryFormScreenProps): ReactElement {
   const {t} = useTranslation('entryEditor');
-  const {form, type, categories, posting, changeType, saveEntry} =
+  const {form, type, categories, posting, receipts, changeType, saveEntry} =
     useEntryEditorScreen(initialType, params);
   const typeChoices = params.typeChoices ?? EDITOR_TYPES;
   return (
@@ -63,6 +64,7 @@ export function EntryFormScreen({
         name="categoryId"
         categories={categories}
       />
+      <ReceiptField drafts={receipts} refusedEntryId={params.postingId} />
     </StackScreen>
   );
 }
