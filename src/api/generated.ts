@@ -434,6 +434,22 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.paymentRequest,
       }),
     }),
+    addReceipt: build.mutation<AddReceiptApiResponse, AddReceiptApiArg>({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries/${encodeURIComponent(String(queryArg.entryId))}/receipts/${encodeURIComponent(String(queryArg.receiptId))}`,
+        method: "PUT",
+        body: queryArg.photoUpload,
+      }),
+    }),
+    removeReceipt: build.mutation<
+      RemoveReceiptApiResponse,
+      RemoveReceiptApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/entries/${encodeURIComponent(String(queryArg.entryId))}/receipts/${encodeURIComponent(String(queryArg.receiptId))}`,
+        method: "DELETE",
+      }),
+    }),
     downloadAllRecords: build.query<
       DownloadAllRecordsApiResponse,
       DownloadAllRecordsApiArg
@@ -715,6 +731,22 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/quick-actions`,
         method: "PUT",
         body: queryArg.quickActions,
+      }),
+    }),
+    getReceiptPhoto: build.query<
+      GetReceiptPhotoApiResponse,
+      GetReceiptPhotoApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/receipts/${encodeURIComponent(String(queryArg.receiptId))}/photo`,
+      }),
+    }),
+    getReceiptThumbnail: build.query<
+      GetReceiptThumbnailApiResponse,
+      GetReceiptThumbnailApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/receipts/${encodeURIComponent(String(queryArg.receiptId))}/thumbnail`,
       }),
     }),
     createRepayment: build.mutation<
@@ -1148,6 +1180,19 @@ export type CreateBillPaymentApiArg = {
   entryId: string;
   paymentRequest: PaymentRequest;
 };
+export type AddReceiptApiResponse = unknown;
+export type AddReceiptApiArg = {
+  spaceId: string;
+  entryId: string;
+  receiptId: string;
+  photoUpload: PhotoUpload;
+};
+export type RemoveReceiptApiResponse = unknown;
+export type RemoveReceiptApiArg = {
+  spaceId: string;
+  entryId: string;
+  receiptId: string;
+};
 export type DownloadAllRecordsApiResponse = /** status 200 The archive */ Blob;
 export type DownloadAllRecordsApiArg = {
   spaceId: string;
@@ -1342,6 +1387,16 @@ export type SetQuickActionsApiResponse =
 export type SetQuickActionsApiArg = {
   spaceId: string;
   quickActions: QuickActions;
+};
+export type GetReceiptPhotoApiResponse = /** status 200 undefined */ Jpeg;
+export type GetReceiptPhotoApiArg = {
+  spaceId: string;
+  receiptId: string;
+};
+export type GetReceiptThumbnailApiResponse = /** status 200 undefined */ Jpeg;
+export type GetReceiptThumbnailApiArg = {
+  spaceId: string;
+  receiptId: string;
 };
 export type CreateRepaymentApiResponse =
   /** status 200 undefined */ PostingResponse;
@@ -1657,6 +1712,10 @@ export type ApiError =
   | {
       code: "earlier_round_open";
       roundNumber: number;
+    }
+  | {
+      code: "too_many_receipts";
+      limit: number;
     };
 export type Problem = ApiError & {
   /** An explanation for developers. The app chooses its text by `code`. */
@@ -1723,6 +1782,11 @@ export type EntryLine = {
   /** True for a covered line that need not be paid back. */
   isWaived: boolean;
 };
+export type Receipt = {
+  id: string;
+  photoUrl: string;
+  thumbnailUrl: string;
+};
 export type EntryStatus =
   "posted" | "open" | "partially_paid" | "paid" | "cancelled" | "reversed";
 export type EntryType =
@@ -1761,6 +1825,8 @@ export type EntrySummary = {
   person: PersonSummary | null;
   /** Shared by the entries that were saved together. */
   postingId: string;
+  /** Oldest first, at most 3. */
+  receipts: Receipt[];
   /** Set on a mirror: the entry that it reverses. */
   reversedEntryId: string | null;
   status: EntryStatus;
@@ -2859,6 +2925,8 @@ export const {
   useUpdateEntryMutation,
   useCancelBillMutation,
   useCreateBillPaymentMutation,
+  useAddReceiptMutation,
+  useRemoveReceiptMutation,
   useDownloadAllRecordsQuery,
   useLazyDownloadAllRecordsQuery,
   useGetHomeQuery,
@@ -2904,6 +2972,10 @@ export const {
   useLazyListProfitSharesQuery,
   useCreateProfitShareMutation,
   useSetQuickActionsMutation,
+  useGetReceiptPhotoQuery,
+  useLazyGetReceiptPhotoQuery,
+  useGetReceiptThumbnailQuery,
+  useLazyGetReceiptThumbnailQuery,
   useCreateRepaymentMutation,
   useListRepeatingBillsQuery,
   useLazyListRepeatingBillsQuery,
