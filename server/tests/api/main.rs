@@ -6,6 +6,7 @@ mod account_deletion;
 mod activity;
 mod authorization;
 mod bills;
+mod crash_recovery;
 mod cross_space;
 mod exports;
 mod invite_emails;

@@ -8,10 +8,15 @@ mod groups;
 pub mod ledger;
 pub mod loans;
 pub mod pay;
+<<<<<<< Updated upstream
 pub mod receipts;
+=======
+mod server_process;
+>>>>>>> Stashed changes
 pub mod simulation;
 
 pub use app::{TestApp, TestSpace, build_config};
 pub use client::{Client, ResponseExt};
 pub use fakes::{RecordingMailer, TestClock};
 pub use groups::select_fields;
+pub use server_process::ServerProcess;
