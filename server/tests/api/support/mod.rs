@@ -8,11 +8,8 @@ mod groups;
 pub mod ledger;
 pub mod loans;
 pub mod pay;
-<<<<<<< Updated upstream
 pub mod receipts;
-=======
 mod server_process;
->>>>>>> Stashed changes
 pub mod simulation;
 
 pub use app::{TestApp, TestSpace, build_config};
