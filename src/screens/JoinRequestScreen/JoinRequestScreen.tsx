@@ -1,10 +1,8 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
   useGetOwnJoinRequestQuery,
-  useListInvitationsQuery,
-  useListSpacesQuery,
   useWithdrawJoinRequestMutation,
   type OwnJoinRequest,
 } from '../../api/generated';
@@ -16,9 +14,6 @@ import {StackScreen} from '../../components/templates/StackScreen';
 import {useOpenGroup} from '../../hooks/useOpenGroup';
 import type {RootScreenProps} from '../../navigation/rootStack';
 
-// The requester is not a member yet, so no event of the group reaches them.
-const POLL_INTERVAL_MS = 3_000;
-
 export function JoinRequestScreen({
   navigation,
   route,
@@ -26,21 +21,8 @@ export function JoinRequestScreen({
   const {joinRequestId, groupName} = route.params;
   const {t} = useTranslation(['groups', 'common']);
   const openGroup = useOpenGroup();
-  const query = useGetOwnJoinRequestQuery(
-    {joinRequestId},
-    {pollingInterval: POLL_INTERVAL_MS, skipPollingIfUnfocused: true},
-  );
+  const query = useGetOwnJoinRequestQuery({joinRequestId});
   const [withdrawRequest, withdrawal] = useWithdrawJoinRequestMutation();
-  const {refetch: refetchInvitations} = useListInvitationsQuery();
-  const {refetch: refetchSpaces} = useListSpacesQuery();
-  const isDecided = (query.currentData?.status ?? 'pending') !== 'pending';
-
-  useEffect(() => {
-    if (isDecided) {
-      refetchInvitations();
-      refetchSpaces();
-    }
-  }, [isDecided, refetchInvitations, refetchSpaces]);
 
   function closeScreen(): void {
     navigation.popTo('Tabs');

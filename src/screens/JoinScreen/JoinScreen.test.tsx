@@ -2,7 +2,6 @@ import {act, screen} from '@testing-library/react-native';
 
 import {buildId} from '../../../test/builders';
 import {INVITE_LINK} from '../../../test/groupBuilders';
-import {advanceTime} from '../../../test/HeadlessApp';
 import {renderApp, type RenderedApp} from '../../../test/renderApp';
 import {addSpace} from '../../../test/server/database';
 import {dropConnection, refuse} from '../../../test/server/endpoint';
@@ -115,12 +114,12 @@ test('a waiting requester learns of a denial', async () => {
     joinRequestId: buildId(),
   }));
   mockEndpoint('getOwnJoinRequest', () => ({status: 'pending', spaceId: null}));
-  const {user} = await pasteLink(INVITE_LINK);
+  const {user, services} = await pasteLink(INVITE_LINK);
   await user.press(await screen.findByRole('button', {name: 'Ask to join'}));
   await screen.findByText('Waiting for approval');
 
   mockEndpoint('getOwnJoinRequest', () => ({status: 'denied', spaceId: null}));
-  await advanceTime(3_000);
+  await act(async () => services.pushGateway.triggerMessage({type: 'stale'}));
 
   expect(await screen.findByText('Request not approved')).toBeOnTheScreen();
 });

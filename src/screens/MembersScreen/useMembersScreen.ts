@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -15,9 +14,6 @@ import type {QueryResult} from '../../components/organisms/QueryState';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {useConfirmedRequest} from '../../hooks/useConfirmedRequest';
 
-// A manager who is showing the QR code expects the request to appear by itself.
-const JOIN_REQUEST_POLL_INTERVAL_MS = 5_000;
-
 interface MembersModel {
   peopleQuery: QueryResult<Person[]>;
   /** Undefined while loading, and for a member who is not a manager. */
@@ -31,18 +27,10 @@ interface MembersModel {
 export function useMembersScreen(): MembersModel {
   const {t} = useTranslation('groups');
   const {space, spaceId, canManage} = useCurrentSpace();
-  const isFocused = useIsFocused();
   const sendConfirmed = useConfirmedRequest();
   const peopleQuery = useListPeopleQuery({spaceId});
   const invitesQuery = useListInvitesQuery({spaceId}, {skip: !canManage});
-  const requestsQuery = useListJoinRequestsQuery(
-    {spaceId},
-    {
-      skip: !canManage,
-      pollingInterval: isFocused ? JOIN_REQUEST_POLL_INTERVAL_MS : 0,
-      skipPollingIfUnfocused: true,
-    },
-  );
+  const requestsQuery = useListJoinRequestsQuery({spaceId}, {skip: !canManage});
   const [revokeInvite] = useRevokeInviteMutation();
   const [leaveGroup] = useLeaveGroupMutation();
   const activeQueries = canManage
