@@ -6,7 +6,8 @@ use uuid::Uuid;
 use super::{Team, get_alerts, list_inbox};
 use crate::support::{
     Client, ResponseExt, TestApp,
-    ledger::{TODAY, build_entry, merge_fields},
+    bills::{build_bill, build_payment},
+    ledger::{TODAY, build_line, merge_fields},
     loans::build_debt,
     pay::build_fixed_terms,
     select_fields,
@@ -17,10 +18,7 @@ const TOMORROW: &str = "2027-03-16";
 impl Team {
     /// Ana records a bill of ₱500.
     async fn create_bill(&self, due_date: &str) -> Uuid {
-        let bill = merge_fields(
-            build_entry("bill", 50_000, &[]),
-            json!({"dueDate": due_date}),
-        );
+        let bill = build_bill(50_000, Some(due_date));
         self.space.with_caller(&self.ana).create_entry(&bill).await
     }
 
@@ -126,15 +124,37 @@ async fn a_new_due_date_replaces_a_sent_reminder(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn undoing_or_reversing_a_bill_cancels_its_reminder(pool: PgPool) {
+async fn paying_a_bill_in_full_cancels_its_reminder(pool: PgPool) {
+    let team = Team::new(pool).await;
+    let bill_id = team.create_bill(TOMORROW).await;
+    let pay_bill = |amount| {
+        let payment = build_payment(&[build_line(team.cash_id, "out", amount)]);
+        team.space.post_bill_payment(bill_id, &payment)
+    };
+
+    pay_bill(20_000).await.assert_success();
+    assert_eq!(
+        list_upcoming(&team.ana, &["amountCentavos"]).await,
+        json!([[30_000]])
+    );
+
+    pay_bill(30_000).await.assert_success();
+    assert_eq!(list_upcoming(&team.ana, &["id"]).await, json!([]));
+    assert_eq!(team.count_sent_at("2027-03-16T09:00:00+08:00").await, 0);
+}
+
+#[sqlx::test]
+async fn undoing_reversing_or_cancelling_a_bill_removes_its_reminder(pool: PgPool) {
     let team = Team::new(pool).await;
     let undone_id = team.create_bill(TOMORROW).await;
     let reversed_id = team.create_bill(TOMORROW).await;
+    let cancelled_id = team.create_bill(TOMORROW).await;
     get_alerts(&team.ana).await;
 
     let as_ana = team.space.with_caller(&team.ana);
     as_ana.undo_entry(undone_id).await.assert_success();
     team.space.reverse_entry(reversed_id).await.assert_success();
+    team.space.cancel_bill(cancelled_id).await.assert_success();
 
     assert_eq!(team.count_sent_at("2027-03-16T09:00:00+08:00").await, 0);
 }
