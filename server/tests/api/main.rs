@@ -27,3 +27,4 @@ mod reports;
 mod savings_clubs;
 mod sign_in;
 mod spaces;
+mod worked_month;

@@ -74,7 +74,7 @@ async fn reversing_either_duplicate_loan_leaves_the_pay_day_untouched(pool: PgPo
     fixture.confirm_pay_day(rule_id, 150_000).await;
 
     // The second pass reverses the later of the two loans.
-    for index in 0..loan_ids.len() {
+    for index in [0, 1] {
         group.reverse_entry(loan_ids[index]).await.assert_success();
 
         assert_eq!(group.get_net_debt(fixture.cook.person_id).await, 150_000);

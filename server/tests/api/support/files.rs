@@ -51,3 +51,27 @@ pub fn extract_pdf_pages(pdf: &[u8]) -> Vec<Vec<String>> {
         .map(split_runs)
         .collect()
 }
+
+/// Returns the texts and numbers of the workbook's first sheet, row by row.
+pub fn read_summary_cells(workbook: &[u8]) -> Vec<String> {
+    let find_content = |xml: &str, tag: &str| {
+        let (content, _) = xml.split_once(&format!("</{tag}>"))?;
+        Some(content.rsplit_once('>')?.1.to_owned())
+    };
+    let shared_strings: Vec<String> = read_archived_file(workbook, "xl/sharedStrings.xml")
+        .split("<si>")
+        .filter_map(|item| find_content(item, "t"))
+        .collect();
+    read_archived_file(workbook, "xl/worksheets/sheet1.xml")
+        .split("<c ")
+        .filter_map(|cell| {
+            let value = find_content(cell, "v")?;
+            let is_shared_string = cell.contains(r#"t="s""#);
+            Some(if is_shared_string {
+                shared_strings[value.parse::<usize>().unwrap()].clone()
+            } else {
+                value
+            })
+        })
+        .collect()
+}

@@ -11,6 +11,7 @@ pub mod pay;
 pub mod receipts;
 mod server_process;
 pub mod simulation;
+pub mod worked_month;
 
 pub use app::{TestApp, TestSpace, build_config};
 pub use client::{Client, ResponseExt};
