@@ -8,6 +8,7 @@ import {loadLoans} from './loans';
 import {loadNotifications} from './notifications';
 import {loadSavingsClub} from './savingsClub';
 import {loadReceipts} from './receipts';
+import {loadPay} from './pay';
 import {loadSpendingLimits} from './spendingLimits';
 
 /** One loader a feature. They run in this order. */
@@ -18,6 +19,7 @@ const FEATURE_LOADERS: ((demo: DemoContext) => Promise<void>)[] = [
   loadBills,
   loadSavingsClub,
   loadReceipts,
+  loadPay,
   loadSpendingLimits,
   loadNotifications,
 ];

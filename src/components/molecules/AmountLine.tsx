@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {Amount, type AmountProps} from '../atoms/Amount';
 import {Row} from '../atoms/Row';
@@ -19,10 +20,13 @@ export function AmountLine({
   const color = isMuted ? 'textMuted' : 'text';
   return (
     <Row gap="md">
-      <Text fill color={color}>
+      <Text fill color={color} style={styles.label}>
         {label}
       </Text>
       <Amount color={color} {...amountProps} />
     </Row>
   );
 }
+
+// A long amount shrinks before the label's words break.
+const styles = StyleSheet.create({label: {minWidth: '40%'}});

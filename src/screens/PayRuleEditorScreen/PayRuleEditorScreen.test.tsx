@@ -31,7 +31,7 @@ test('the editor shows the next pay dates and how many are overdue', async () =>
 test('an empty form names both missing fields', async () => {
   const {user} = await openEditor();
 
-  await user.press(screen.getByRole('radio', {name: '% of sales'}));
+  await user.press(screen.getByRole('tab', {name: '% of sales'}));
   await user.press(screen.getByRole('button', {name: 'Save pay rule'}));
 
   expect(await screen.findByText('Choose who gets paid.')).toBeOnTheScreen();
@@ -44,7 +44,7 @@ test('fixed pay changed to a share is saved in basis points', async () => {
   const {user} = await openEditor(buildPayRule());
   mockEndpoint('updatePayRule', () => undefined);
 
-  await user.press(screen.getByRole('radio', {name: '% of sales'}));
+  await user.press(screen.getByRole('tab', {name: '% of sales'}));
   await user.paste(screen.getByLabelText('Percent of sales'), '2.5');
   await user.press(screen.getByRole('button', {name: 'Save pay rule'}));
 

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import type {DuePayDay} from '../../../api/generated';
 import {Avatar} from '../../../components/atoms/Avatar';
@@ -27,17 +28,22 @@ export function PayDayHeader({
   return (
     <Row gap="md">
       <Avatar name={name} photoUrl={photoUrl} />
-      <Column fill>
-        <Text variant="bodyStrong" role="heading">
-          {title}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {formatPayPeriod(payDay, today)}
-        </Text>
-      </Column>
-      <Column>
-        <Badge {...(badge ?? getDueBadge(payDay, today))} />
-      </Column>
+      <Row fill wrap gap="xs">
+        <Column style={styles.title}>
+          <Text variant="bodyStrong" role="heading">
+            {title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatPayPeriod(payDay, today)}
+          </Text>
+        </Column>
+        <Column>
+          <Badge {...(badge ?? getDueBadge(payDay, today))} />
+        </Column>
+      </Row>
     </Row>
   );
 }
+
+// The badge moves under a title that leaves it no room.
+const styles = StyleSheet.create({title: {flexGrow: 1, maxWidth: '100%'}});
