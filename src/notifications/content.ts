@@ -18,6 +18,9 @@ export interface Description {
 const HOME_ROUTE: AppRoute = {name: 'Tabs', params: {screen: 'Home'}};
 
 function getReminderRoute({kind, entryId}: Reminder): AppRoute {
+  if (kind === 'pay_day') {
+    return {name: 'TeamPay'};
+  }
   if (kind === 'club_contribution') {
     return {name: 'SavingsClub'};
   }
