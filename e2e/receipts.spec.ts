@@ -44,7 +44,7 @@ test('photos attached offline survive a restart, sync, and can be viewed and rem
   await phone.goOffline();
   await fillExpense(page);
   await attachFile(phone, RECEIPT_FILES[0]);
-  await getButton(page, 'Save Expense').click();
+  await getButton(page, 'Save expense').click();
   await getButton(page, /^Groceries, Expense/).click();
   await attachFile(phone, RECEIPT_FILES[1]);
   await expect(
@@ -90,7 +90,7 @@ test('a file that is not an image is refused, and the entry is kept', async ({
   await expect(reason).toBeVisible();
   await attachFile(phone, MISNAMED_FILE);
   await expect(getButton(page, 'Receipt photo 1')).toBeVisible();
-  await getButton(page, 'Save Expense').click();
+  await getButton(page, 'Save expense').click();
   await page.getByText('1 entry needs attention').click();
 
   await expect(page.getByText('Personal · Groceries')).toBeVisible();

@@ -154,7 +154,7 @@ test('the editor uploads the photos that are left at Save', async () => {
   await screen.findByText('2 of 3 photos');
   await pressButton(app, 'Remove photo 1');
 
-  await pressButton(app, 'Save Sale');
+  await pressButton(app, 'Save sale');
 
   await waitFor(() =>
     expect(listRequests('addReceipt')).toMatchObject([
