@@ -101,4 +101,9 @@ test('the end of a cycle with the largest figures', async ({
   await capture('club-finished');
   await pressButton(page, t('clubs:actions.startNext'));
   await capture('club-setup');
+  await pressButton(page, t('clubs:setup.start'));
+  await pressButton(page, t('clubs:cycle.earlier', {total: 1}));
+  await pressButton(page, t('clubs:cycle.name', {number: 1}));
+  await expect(page.getByTestId('round-2')).toBeVisible();
+  await capture('club-earlier-cycle');
 });

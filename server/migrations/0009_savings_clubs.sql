@@ -65,6 +65,9 @@ CREATE TABLE club_payments (
     FOREIGN KEY (space_id, cycle_id) REFERENCES club_cycles (space_id, id) ON DELETE CASCADE
 );
 CREATE INDEX club_payments_cycle_index ON club_payments (cycle_id, payout_round_number) INCLUDE (entry_id);
+-- Without it, summing a long cycle's contributions scans every entry.
+CREATE INDEX entries_person_transfer_index ON entries (space_id, id) INCLUDE (person_id, amount_centavos)
+    WHERE type = 'transfer' AND person_id IS NOT NULL AND is_active;
 
 CREATE TRIGGER expire_reminders AFTER INSERT OR UPDATE ON club_cycles
     FOR EACH ROW EXECUTE FUNCTION expire_space_reminders();

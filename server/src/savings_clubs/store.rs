@@ -43,7 +43,7 @@ pub(super) async fn find_cycle(
         created_at: row.created_at,
         finished_at: row.finished_at,
         rounds: load_rounds(connection, row.id, schedule).await?,
-        paid_amounts: load_paid_amounts(connection, row.id).await?,
+        paid_amounts: load_paid_amounts(connection, space_id, row.id).await?,
     }))
 }
 
@@ -88,15 +88,19 @@ async fn load_rounds(
         .collect())
 }
 
+/// The conditions on `entries` select `entries_person_transfer_index`.
 async fn load_paid_amounts(
     connection: &mut PgConnection,
+    space_id: Uuid,
     cycle_id: Uuid,
 ) -> ApiResult<HashMap<Uuid, Centavos>> {
     let totals = sqlx::query!(
         r#"SELECT person_id AS "person_id!", sum(amount_centavos)::bigint AS "paid!: Centavos"
            FROM club_payments JOIN entries ON entries.id = entry_id
-           WHERE cycle_id = $1 AND payout_round_number IS NULL AND is_active
+           WHERE cycle_id = $2 AND payout_round_number IS NULL
+               AND entries.space_id = $1 AND type = 'transfer' AND person_id IS NOT NULL AND is_active
            GROUP BY person_id"#,
+        space_id,
         cycle_id,
     )
     .map(|row| (row.person_id, row.paid))

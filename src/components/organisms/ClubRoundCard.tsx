@@ -37,15 +37,25 @@ export function ClubRoundCard({
   const nextRound = cycle.rounds.find(
     ({number, payoutEntryId}) => number > round.number && !payoutEntryId,
   );
+  const heading = t('round.heading', {
+    number: round.number,
+    total: cycle.rounds.length,
+    date: formatDate(round.date, today),
+  });
+  const ofPayout = t('round.ofPayout', {
+    amount: formatCentavos(cycle.payoutCentavos),
+  });
+  const recipient = t('round.recipient', {name});
+  const label = `${heading}, ${formatCentavos(collectedCentavos)} ${ofPayout}, ${recipient}`;
   return (
-    <Card layer={isHero ? 'brand' : 'surface'} gap="md" onPress={onPress}>
+    <Card
+      accessibilityLabel={onPress && label}
+      layer={isHero ? 'brand' : 'surface'}
+      gap="md"
+      onPress={onPress}>
       <Column>
         <Text variant="caption" color={isHero ? 'accent' : 'link'}>
-          {t('round.heading', {
-            number: round.number,
-            total: cycle.rounds.length,
-            date: formatDate(round.date, today),
-          })}
+          {heading}
         </Text>
         <Row wrap align="baseline" gap="sm">
           <Amount
@@ -54,9 +64,7 @@ export function ClubRoundCard({
             testID="round-collected"
           />
           <Text variant="caption" color="textMuted">
-            {t('round.ofPayout', {
-              amount: formatCentavos(cycle.payoutCentavos),
-            })}
+            {ofPayout}
           </Text>
         </Row>
       </Column>
@@ -68,7 +76,7 @@ export function ClubRoundCard({
       <Row gap="md">
         <Avatar name={name} photoUrl={photoUrl} />
         <Column fill>
-          <Text variant="bodyStrong">{t('round.recipient', {name})}</Text>
+          <Text variant="bodyStrong">{recipient}</Text>
           <Text variant="caption" color="textMuted">
             {nextRound
               ? t('round.next', {
