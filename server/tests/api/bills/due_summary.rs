@@ -4,15 +4,19 @@ use sqlx::PgPool;
 
 use super::Fixture;
 use crate::support::{
-    TestSpace,
+    ResponseExt, TestSpace,
     bills::build_receivable,
     ledger::{TODAY, merge_fields},
     loans::build_debt,
     pay::build_fixed_terms,
 };
 
+/// Asserts that the summary is the same before and after the space's reminders are refreshed.
 async fn get_due_summary(space: &TestSpace) -> Value {
-    space.get_json("/home").await["due"].clone()
+    let summary = space.get_json("/home").await["due"].clone();
+    space.manager.get("/me/alerts").await.assert_success();
+    assert_eq!(space.get_json("/home").await["due"], summary);
+    summary
 }
 
 #[sqlx::test]
