@@ -79,7 +79,7 @@ test('store credit, closed and repeating bills', async ({
   await capture('bills-repeating');
   await tapButton(page, 'Stall rent');
   await capture('bills-repeating-editor');
-  await tapButton(page, t('bills:repeat.label'));
+  await tapButton(page, t('bills:frequencies.monthly'));
   await capture('bills-frequency');
 });
 

@@ -11,7 +11,7 @@ export function usePendingPayments(
 ): DisplayedDetail | undefined {
   const {currentData: overview} = useBillOverview();
   const pendingEntries = usePendingEntries();
-  if (!detail || !isUnpaid(detail.entry)) {
+  if (!detail || !isUnpaid(detail.entry) || pendingEntries.length === 0) {
     return detail;
   }
   const {entry, linkedEntries} = detail;

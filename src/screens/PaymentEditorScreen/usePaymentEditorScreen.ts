@@ -55,7 +55,9 @@ export function usePaymentEditorScreen({
   const {spaceId, today} = useCurrentSpace();
   const {currentData: overview} = useBillOverview();
   // Read once, because this form's own payment lowers it as soon as it is queued.
-  const [unpaidCentavos] = useState(() => findUnpaidCentavos(target, overview));
+  const [unpaidCentavos] = useState(() =>
+    postingId ? findUnpaidCentavos(target, overview) : target.unpaidCentavos,
+  );
   const defaultAccountId = useDefaultAccountId(
     PAYMENT_ENTRY_TYPES[target.type],
   );

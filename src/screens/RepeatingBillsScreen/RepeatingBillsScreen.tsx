@@ -4,9 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {
   useListCategoriesQuery,
   useListRepeatingBillsQuery,
+  type BillType,
   type RepeatingBill,
 } from '../../api/generated';
 import {Amount} from '../../components/atoms/Amount';
+import type {ButtonProps} from '../../components/atoms/Button';
 import type {IconName} from '../../components/atoms/Icon';
 import {Text} from '../../components/atoms/Text';
 import {EmptyState} from '../../components/molecules/EmptyState';
@@ -28,38 +30,36 @@ export function RepeatingBillsScreen({
   const {spaceId, canAdd, today} = useCurrentSpace();
   const query = useListRepeatingBillsQuery({spaceId});
   const {currentData: categories = []} = useListCategoriesQuery({spaceId});
-  const addAction = {
-    label: t('repeating.add'),
-    onPress: () =>
-      navigation.navigate('EntryEditor', {
-        type: 'bill',
-        prefill: {frequency: 'monthly', dueDate: today},
-      }),
-  };
+
+  function buildAddAction(
+    type: BillType,
+    label: string,
+  ): ButtonProps | undefined {
+    const prefill = {frequency: 'monthly', dueDate: today} as const;
+    return canAdd
+      ? {
+          label,
+          onPress: () => navigation.navigate('EntryEditor', {type, prefill}),
+        }
+      : undefined;
+  }
 
   function renderRow(bill: RepeatingBill): ReactElement {
     const {frequency, endDate} = bill.recurrence;
     const icon = categories.find(({id}) => id === bill.categoryId)?.icon as
       IconName | undefined;
     const subtitleParts = [
-      bill.counterparty,
       t(`frequencies.${frequency}`),
+      t('repeating.next', {date: formatDate(bill.nextDueDate, today)}),
       endDate && t('repeating.until', {date: formatDate(endDate, today)}),
     ];
     return (
       <ListRow
         key={bill.id}
         icon={icon ?? ENTRY_TYPE_ICONS[bill.type]}
-        title={bill.note}
+        title={[bill.note, bill.counterparty].filter(Boolean).join(' · ')}
         subtitle={subtitleParts.filter(Boolean).join(' · ')}
-        trailing={
-          <>
-            <Amount centavos={bill.amountCentavos} />
-            <Text variant="caption" color="textMuted" align="right">
-              {t('repeating.next', {date: formatDate(bill.nextDueDate, today)})}
-            </Text>
-          </>
-        }
+        trailing={<Amount centavos={bill.amountCentavos} />}
         onPress={
           bill.canEdit
             ? () => navigation.navigate('RepeatingBillEditor', {bill})
@@ -77,7 +77,7 @@ export function RepeatingBillsScreen({
           sideIcons={['home-outline', 'lightning-bolt-outline']}
           title={t('repeating.emptyTitle')}
           message={t(canAdd ? 'repeating.emptyMessage' : 'emptyViewerMessage')}
-          action={canAdd ? addAction : undefined}
+          action={buildAddAction('bill', t('repeating.add'))}
         />
       );
     }
@@ -88,7 +88,10 @@ export function RepeatingBillsScreen({
       <>
         {types.map(type => (
           <Fragment key={type}>
-            <SectionHeader title={t(`types.${type}.plural`)} />
+            <SectionHeader
+              title={t(`types.${type}.plural`)}
+              action={buildAddAction(type, t(`types.${type}.add`))}
+            />
             <ListCard>
               {bills.filter(bill => bill.type === type).map(renderRow)}
             </ListCard>

@@ -23,12 +23,12 @@ const USER_EDIT = {shouldDirty: true, shouldValidate: true};
 
 /** The note, the name and the dates. */
 export function DetailFields({form}: {form: EntryForm}): ReactElement {
-  const {t} = useTranslation('entryEditor');
+  const {t} = useTranslation(['entryEditor', 'bills']);
   const {today} = useCurrentSpace();
   const {control, getValues, setValue} = form;
-  const [type, transferKind, note, counterparty] = useWatch({
+  const [type, transferKind, note, counterparty, frequency] = useWatch({
     control,
-    name: ['type', 'transferKind', 'note', 'counterparty'],
+    name: ['type', 'transferKind', 'note', 'counterparty', 'frequency'],
   });
   const {notes, names} = useSuggestions(type);
   const isUnpaid = isUnpaidType(type);
@@ -95,10 +95,10 @@ export function DetailFields({form}: {form: EntryForm}): ReactElement {
           control={control}
           name="dueDate"
           icon="calendar-clock-outline"
-          label={t('dueDate')}
+          label={t(frequency ? 'bills:repeat.firstDueDate' : 'dueDate')}
           placeholder={t('noDueDate')}
           today={today}
-          isClearable
+          isClearable={!frequency}
         />
       ) : null}
       {isUnpaid ? <RecurrenceFields form={form} /> : null}

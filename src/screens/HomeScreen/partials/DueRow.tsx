@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {DueSummary} from '../../../api/generated';
+import {Column} from '../../../components/atoms/Column';
 import type {IconName} from '../../../components/atoms/Icon';
 import {Banner} from '../../../components/molecules/Banner';
 import {DividedList} from '../../../components/molecules/ListCard';
@@ -73,26 +74,28 @@ export function DueRow({due}: {due: DueSummary}): ReactElement | null {
         visible={isSheetOpen}
         title={t('home.title')}
         onClose={() => setIsSheetOpen(false)}>
-        <DividedList>
-          {items.map(({icon, route, label, count, earliestDate}) => {
-            const status = describeDueStatus(earliestDate, today);
-            const isRange = count > 1 && earliestDate < today;
-            return (
-              <ListRow
-                key={label}
-                icon={icon}
-                iconTone={status.tone}
-                title={label}
-                subtitle={
-                  isRange
-                    ? t('home.oldest', {status: status.label})
-                    : status.label
-                }
-                onPress={() => openRoute(route)}
-              />
-            );
-          })}
-        </DividedList>
+        <Column>
+          <DividedList>
+            {items.map(({icon, route, label, count, earliestDate}) => {
+              const status = describeDueStatus(earliestDate, today);
+              const isRange = count > 1 && earliestDate < today;
+              return (
+                <ListRow
+                  key={label}
+                  icon={icon}
+                  iconTone={status.tone}
+                  title={label}
+                  subtitle={
+                    isRange
+                      ? t('home.oldest', {status: status.label})
+                      : status.label
+                  }
+                  onPress={() => openRoute(route)}
+                />
+              );
+            })}
+          </DividedList>
+        </Column>
       </Sheet>
     </>
   );
