@@ -1618,6 +1618,10 @@ export type ApiError =
       code: "entry_not_editable";
     }
   | {
+      code: "too_many_receipts";
+      limit: number;
+    }
+  | {
       code: "payment_exceeds_unpaid";
       unpaidCentavos: Centavos;
     }
@@ -1665,6 +1669,27 @@ export type ApiError =
       totalBasisPoints: BasisPoints;
     }
   | {
+      code: "club_cycle_active";
+    }
+  | {
+      code: "club_cycle_finished";
+    }
+  | {
+      code: "club_order_changed";
+    }
+  | {
+      code: "contribution_exceeds_cycle";
+      remainingCentavos: Centavos;
+    }
+  | {
+      code: "round_paid_out";
+      roundNumber: number;
+    }
+  | {
+      code: "earlier_round_open";
+      roundNumber: number;
+    }
+  | {
       code: "last_manager";
     }
   | {
@@ -1691,31 +1716,6 @@ export type ApiError =
   | {
       code: "successor_required";
       spaceId: string;
-    }
-  | {
-      code: "club_cycle_active";
-    }
-  | {
-      code: "club_cycle_finished";
-    }
-  | {
-      code: "club_order_changed";
-    }
-  | {
-      code: "contribution_exceeds_cycle";
-      remainingCentavos: Centavos;
-    }
-  | {
-      code: "round_paid_out";
-      roundNumber: number;
-    }
-  | {
-      code: "earlier_round_open";
-      roundNumber: number;
-    }
-  | {
-      code: "too_many_receipts";
-      limit: number;
     };
 export type Problem = ApiError & {
   /** An explanation for developers. The app chooses its text by `code`. */
