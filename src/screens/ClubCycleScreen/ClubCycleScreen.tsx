@@ -24,6 +24,8 @@ export function ClubCycleScreen({
   const number = query.currentData?.number;
   return (
     <StackScreen
+      // A new key returns the scroll position to the top.
+      key={tab}
       title={number ? t('cycle.name', {number}) : t('title')}
       onRefresh={refresh}
       toolbar={
