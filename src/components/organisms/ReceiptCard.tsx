@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {spacing} from '../../constants/dimensions';
+import {sizes, spacing} from '../../constants/dimensions';
 import {useReceiptPicker} from '../../hooks/useReceiptPicker';
 import type {PickedPhoto} from '../../services/PhotoPicker';
 import {MAX_RECEIPT_COUNT, type ReceiptPhoto} from '../../utils/receipts';
@@ -10,12 +10,15 @@ import {Card} from '../atoms/Card';
 import {Column} from '../atoms/Column';
 import {FieldError} from '../atoms/FieldError';
 import {Icon} from '../atoms/Icon';
-import {IconButton} from '../atoms/IconButton';
+import {IconTile} from '../atoms/IconTile';
 import {Row} from '../atoms/Row';
 import {Text} from '../atoms/Text';
+import {Touchable} from '../atoms/Touchable';
 import {ListRow} from '../molecules/ListRow';
 import {PhotoSourceSheet} from './PhotoSourceSheet';
 import {ReceiptThumbnail} from './ReceiptThumbnail';
+
+const REMOVE_TILE_SIZE = 26;
 
 interface ReceiptCardProps {
   photos: ReceiptPhoto[];
@@ -72,13 +75,16 @@ export function ReceiptCard({
                       />
                     ) : null}
                     {photo?.status === 'draft' ? (
-                      <View style={styles.removeButton}>
-                        <IconButton
+                      <Touchable
+                        aria-label={t('removeNumbered', {number: index + 1})}
+                        onPress={() => onRemoveDraft?.(photo.id)}
+                        style={styles.removeButton}>
+                        <IconTile
                           icon="close"
-                          label={t('removeNumbered', {number: index + 1})}
-                          onPress={() => onRemoveDraft?.(photo.id)}
+                          tone="selected"
+                          size={REMOVE_TILE_SIZE}
                         />
-                      </View>
+                      </Touchable>
                     ) : null}
                   </Column>
                 );
@@ -101,5 +107,13 @@ export function ReceiptCard({
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.xxs},
   content: {paddingBottom: spacing.md + spacing.xxs},
-  removeButton: {position: 'absolute', top: -spacing.sm, right: -spacing.sm},
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
 });
