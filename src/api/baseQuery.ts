@@ -40,6 +40,10 @@ async function sendRequest<Data>(
       timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       signal,
     });
+    // A proxy's page can have status 200. It must not acknowledge a write or enter the cache.
+    if (String(response.headers['content-type']).startsWith('text/html')) {
+      throw new Error(`The response of ${request.url} is an HTML page`);
+    }
     return response.data;
   } catch (cause) {
     // A late 401 for an earlier token must not end the current session.

@@ -28,8 +28,13 @@ interface RetainedQuery extends CachedQuery {
   fetchedAtMs: number;
 }
 
+/** The app keeps the current space's results of these endpoints up to date, whichever screen is open. */
+export function isEssentialEndpoint(endpointName = ''): boolean {
+  return ESSENTIAL_ENDPOINTS.has(endpointName);
+}
+
 function getPriority({endpointName}: CachedQuery): number {
-  return ESSENTIAL_ENDPOINTS.has(endpointName) ? 1 : 0;
+  return isEssentialEndpoint(endpointName) ? 1 : 0;
 }
 
 /** The results that stay in memory while no screen uses them, most important first. */

@@ -326,18 +326,17 @@ describe('Undo', () => {
     expect(listRequests('createEntry')).toHaveLength(1);
   });
 
-  test('an Undo during the request is sent after it', async () => {
-    const gate = createGate();
+  test('an Undo does not wait for a response that never arrives', async () => {
     mockEndpoint('createEntry', async (args, token) => {
-      await gate.opened;
-      return createEntry(args, token);
+      const response = createEntry(args, token);
+      await createGate().opened;
+      return response;
     });
     const operation = buildOperation();
     await app.submit(operation);
 
     app.sender.undo(operation.id);
-    gate.open();
-    await app.waitUntilSent();
+    await advanceTime(1_000);
 
     expect(space.entries).toEqual([]);
     expect(app.cashHistory).toEqual([100_000, 120_000, 100_000]);

@@ -7,9 +7,8 @@ import {selectSpaces} from '../selectors';
 import type {Credentials} from '../sessionSlice';
 import {
   findNextOperation,
+  isQueueFull,
   isTransient,
-  isUnsent,
-  isUpload,
   listAttachmentIds,
   listDependencyIds,
   type OperationKind,
@@ -27,7 +26,6 @@ const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 /** A request that the server keeps failing on must not block the queue forever. */
 const MAX_INTERNAL_ERROR_COUNT = 8;
-const MAX_UNSENT_COUNT = 1_000;
 
 /** A Save whose editor is still open and waits for the server's answer. */
 interface Submission {
@@ -44,6 +42,7 @@ interface Worker {
   failureCount: number;
   internalErrorCount: number;
   retryTimer?: ReturnType<typeof setTimeout>;
+  latestAttempt?: {id: string; controller: AbortController};
 }
 
 function createWorker(kind: OperationKind): Worker {
@@ -96,11 +95,7 @@ export class QueueSender {
         Promise.resolve({status: 'pending'})
       );
     }
-    if (
-      !existing &&
-      this.getQueue().filter(item => isUnsent(item) && !isUpload(item))
-        .length >= MAX_UNSENT_COUNT
-    ) {
+    if (!existing && isQueueFull(this.getQueue())) {
       return Promise.resolve({
         status: 'refused',
         error: {code: 'queue_full', status: null},
@@ -129,6 +124,11 @@ export class QueueSender {
     this.store.dispatch(
       operationChanged({id, status: 'queued', isUndone: true}),
     );
+    // The request's timeout is longer than the server's Undo window, so the deletion cannot wait for it.
+    const {latestAttempt} = this.recordWorker;
+    if (latestAttempt?.id === id) {
+      latestAttempt.controller.abort();
+    }
     this.retryNow();
   };
 
@@ -192,10 +192,21 @@ export class QueueSender {
     );
     try {
       await this.store.dispatch(saveQueue());
+      if (this.isBehindFailedRequest(operation.id)) {
+        this.submissions.get(operation.id)?.finish({status: 'pending'});
+      }
       this.retryNow();
     } catch {
       this.refuse(operation.id, {code: 'device_storage_failed', status: null});
     }
+  }
+
+  /** With no signal, waiting for the server's answer would add 3 s to every Save. */
+  private isBehindFailedRequest(id: string): boolean {
+    return (
+      this.recordWorker.failureCount > 0 &&
+      findNextOperation(this.getQueue(), 'record')?.id !== id
+    );
   }
 
   private async sendAll(worker: Worker): Promise<void> {
@@ -243,8 +254,10 @@ export class QueueSender {
     }
 
     const allowOverdraft = !this.submissions.has(id);
+    const controller = new AbortController();
+    worker.latestAttempt = {id, controller};
     const result = await this.store.dispatch(
-      sendOperation(operation, allowOverdraft),
+      sendOperation(operation, allowOverdraft, controller.signal),
     );
     if (!('error' in result && isTransient(result.error))) {
       this.changedSpaceIds.add(operation.spaceId);

@@ -1,6 +1,10 @@
 import type {RequestError} from '../../api/requestError';
 import type {Operation, QueuedOperation} from './types';
 
+const MAX_UNSENT_COUNT = 1_000;
+/** Android cannot read back a stored value above 2 MB. */
+const MAX_QUEUE_BYTE_COUNT = 1_800_000;
+
 export type OperationKind = 'record' | 'upload';
 
 export function isUnsent({status}: QueuedOperation): boolean {
@@ -13,6 +17,15 @@ export function isRefused({status}: QueuedOperation): boolean {
 
 export function isUpload({preview}: Operation): boolean {
   return preview.receipt !== undefined;
+}
+
+export function isQueueFull(queue: QueuedOperation[]): boolean {
+  const unsentRecords = queue.filter(item => isUnsent(item) && !isUpload(item));
+  return (
+    unsentRecords.length >= MAX_UNSENT_COUNT ||
+    new TextEncoder().encode(JSON.stringify(queue)).length >=
+      MAX_QUEUE_BYTE_COUNT
+  );
 }
 
 /** The unsent operations whose ids occur in the arguments of `operation`. */

@@ -1,4 +1,5 @@
 import type {Account} from '../../api/generated';
+import type {CalendarDate} from '../../utils/dates';
 import {sumCentavos} from '../../utils/money';
 import {getMultiplier, type PendingAwareResult} from './pendingIds';
 import type {AccountDelta, OperationPreview, QueuedOperation} from './types';
@@ -21,6 +22,25 @@ function listAccountDeltas({
   );
 }
 
+/** A pending correction is a balance count, which an earlier entry must be asked about. */
+function getLastCountDate(
+  account: Account,
+  operations: QueuedOperation[],
+): CalendarDate {
+  return operations
+    .flatMap(({isUndone, preview: {entry}}) =>
+      !isUndone &&
+      entry?.type === 'adjustment' &&
+      entry.lines.some(line => line.account?.id === account.id)
+        ? entry.date
+        : [],
+    )
+    .reduce(
+      (latestDate, date) => (date > latestDate ? date : latestDate),
+      account.lastCountDate,
+    );
+}
+
 /** The server's accounts and the pending ones, with each operation counted exactly once. */
 export function applyPendingToAccounts(
   result: PendingAwareResult & {accounts: Account[]},
@@ -38,6 +58,7 @@ export function applyPendingToAccounts(
   );
   return [...result.accounts, ...pendingAccounts].map(account => ({
     ...account,
+    lastCountDate: getLastCountDate(account, operations),
     balanceCentavos: sumCentavos([
       account.balanceCentavos,
       ...deltas

@@ -1,3 +1,4 @@
+import {isEssentialEndpoint} from '../cachedQueries';
 import type {RootState} from '../createStore';
 import type {QueuedOperation} from './types';
 
@@ -5,6 +6,8 @@ import type {QueuedOperation} from './types';
 const MAX_PENDING_ID_COUNT = 100;
 /** Longer than the wait for the first answer plus the Undo snackbar. */
 const UNDO_RETENTION_MS = 30_000;
+/** A result that no screen uses is never refetched, and would keep every later operation in the queue. */
+const UNUSED_RESULT_RETENTION_MS = 3_600_000;
 
 /** A read whose figures pending operations adjust. */
 export interface PendingAwareResult {
@@ -73,8 +76,16 @@ export function listSettledIds(state: RootState, nowMs: number): string[] {
   const queries = Object.entries(state.api.queries);
 
   function isReflected(operation: QueuedOperation): boolean {
+    const isRecent =
+      nowMs - operation.submittedAtMs <= UNUSED_RESULT_RETENTION_MS;
     return queries
       .filter(([cacheKey]) => cacheKey.includes(operation.spaceId))
+      .filter(
+        ([, query]) =>
+          isRecent ||
+          query?.status === 'pending' ||
+          isEssentialEndpoint(query?.endpointName),
+      )
       .every(([, query]) =>
         isPendingAware(query?.data)
           ? getMultiplier(operation, query.data) === 0

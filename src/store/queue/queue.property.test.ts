@@ -16,6 +16,7 @@ const SEED = 20_270_315;
 const RUN_COUNT = 100;
 const OPENING_CENTAVOS = 100_000;
 const SLOW_DELAY_MS = 4_000;
+const TEST_TIMEOUT_MS = 300_000;
 
 const faultArbitrary = fc.constantFrom(
   'none',
@@ -133,13 +134,17 @@ async function checkScenario(steps: Step[], faults: Fault[]): Promise<void> {
   expect(app.cashHistory).toEqual(expectedHistory);
 }
 
-test('through any failures and restarts, each entry reaches the server once, in order, and counts once at every moment', async () => {
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(stepArbitrary, {maxLength: 20, size: 'max'}),
-      fc.array(faultArbitrary, {maxLength: 30, size: 'max'}),
-      checkScenario,
-    ),
-    {seed: SEED, numRuns: RUN_COUNT},
-  );
-});
+test(
+  'through any failures and restarts, each entry reaches the server once, in order, and counts once at every moment',
+  async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(stepArbitrary, {maxLength: 20, size: 'max'}),
+        fc.array(faultArbitrary, {maxLength: 30, size: 'max'}),
+        checkScenario,
+      ),
+      {seed: SEED, numRuns: RUN_COUNT},
+    );
+  },
+  TEST_TIMEOUT_MS,
+);

@@ -12,7 +12,7 @@ export type SendResult = {response: unknown} | {error: RequestError};
 type InitiateMutation = (
   args: unknown,
   options: {track: boolean},
-) => AppThunk<Promise<{data?: unknown; error?: unknown}>>;
+) => AppThunk<Promise<{data?: unknown; error?: unknown}> & {abort: () => void}>;
 
 /** Adds `options` to the body, which is the only argument that is an object. */
 function addToBody(args: unknown, options: object): object {
@@ -45,6 +45,7 @@ function buildRequest(
 export function sendOperation(
   operation: QueuedOperation,
   allowOverdraft: boolean,
+  signal: AbortSignal,
 ): AppThunk<Promise<SendResult>> {
   return async (dispatch, _getState, {services}) => {
     const photo =
@@ -59,12 +60,14 @@ export function sendOperation(
     const {endpoint, args} = buildRequest(operation, allowOverdraft);
     // `OperationRequest` has already matched the arguments to the endpoint.
     const initiate = api.endpoints[endpoint].initiate as InitiateMutation;
-    const {data, error} = await dispatch(
+    const request = dispatch(
       initiate(
         {...args, ...fileArgs, ...DEFERRED_INVALIDATION},
         {track: false},
       ),
     );
+    signal.addEventListener('abort', () => request.abort());
+    const {data, error} = await request;
     if (error === undefined) {
       return {response: data};
     }
