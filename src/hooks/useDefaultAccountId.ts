@@ -1,5 +1,5 @@
-import type {EntrySummary} from '../api/generated';
-import {findDefaultAccountId} from '../utils/defaultAccount';
+import {useListSuggestionsQuery, type EntrySummary} from '../api/generated';
+import {findDefaultAccountId, listAccountUses} from '../utils/defaultAccount';
 import {useAccounts} from './useAccounts';
 import {useCurrentSpace} from './useCurrentSpace';
 import {useRecentEntries} from './useRecentEntries';
@@ -13,5 +13,14 @@ export function useDefaultAccountId(
   const ownEntries = useRecentEntries().filter(
     ({author}) => author.id === space.personId,
   );
-  return findDefaultAccountId(accounts, ownEntries, type);
+  // In a busy group, Home's latest entries may include none of this user's.
+  const {currentData: suggestions} = useListSuggestionsQuery(
+    {spaceId: space.id},
+    {refetchOnMountOrArgChange: false},
+  );
+  return findDefaultAccountId(
+    accounts,
+    [...listAccountUses(ownEntries), ...(suggestions?.accounts ?? [])],
+    type,
+  );
 }

@@ -1,27 +1,34 @@
-import type {Account, EntrySummary} from '../api/generated';
+import type {
+  Account,
+  AccountSuggestion,
+  EntrySummary,
+  EntryType,
+} from '../api/generated';
+
+/** The first account of each entry that was entered directly. */
+export function listAccountUses(entries: EntrySummary[]): AccountSuggestion[] {
+  return entries.flatMap(({type, lines, reversedEntryId, parentEntryId}) => {
+    const accountId = lines[0]?.account?.id;
+    return accountId && !reversedEntryId && !parentEntryId
+      ? {type, accountId}
+      : [];
+  });
+}
 
 /**
  * The account last used for `type`, then the last one used for a sale, income or
- * expense unless it is a card, then the first cash account. `entries` is newest first.
+ * expense unless it is a card, then the first cash account. `uses` is newest first.
  */
 export function findDefaultAccountId(
   accounts: Account[],
-  entries: EntrySummary[],
-  type?: EntrySummary['type'],
+  uses: AccountSuggestion[],
+  type?: EntryType,
 ): string | null {
-  function listUsedAccounts(
-    types: (EntrySummary['type'] | undefined)[],
-  ): Account[] {
-    return entries
-      .filter(
-        entry =>
-          types.includes(entry.type) &&
-          !entry.reversedEntryId &&
-          !entry.parentEntryId,
-      )
+  function listUsedAccounts(types: (EntryType | undefined)[]): Account[] {
+    return uses
+      .filter(use => types.includes(use.type))
       .flatMap(
-        ({lines}) =>
-          accounts.find(({id}) => id === lines[0]?.account?.id) ?? [],
+        ({accountId}) => accounts.find(({id}) => id === accountId) ?? [],
       );
   }
 

@@ -2,6 +2,7 @@ use std::collections::HashSet;
 
 use axum::extract::State;
 use serde::Serialize;
+use sqlx::PgPool;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -9,7 +10,7 @@ use crate::{
     error::ApiResult,
     extract::Json,
     ledger::EntryType,
-    membership::{CanView, Member},
+    membership::{CanView, Member, Membership},
     state::AppState,
 };
 
@@ -19,6 +20,9 @@ use crate::{
 pub(super) struct Suggestions {
     notes: Vec<NoteSuggestion>,
     names: Vec<NameSuggestion>,
+    /// The account that the caller last used for each type in their own latest 200 entries, most
+    /// recent first.
+    accounts: Vec<AccountSuggestion>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -39,7 +43,15 @@ struct NameSuggestion {
     name: String,
 }
 
-/// List recent notes and names
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct AccountSuggestion {
+    #[serde(rename = "type")]
+    entry_type: EntryType,
+    account_id: Uuid,
+}
+
+/// List recent notes, names and accounts
 #[utoipa::path(get, path = "/spaces/{spaceId}/suggestions", tag = "entries", responses((status = OK, body = Suggestions)))]
 pub(super) async fn list_suggestions(
     State(state): State<AppState>,
@@ -61,7 +73,10 @@ pub(super) async fn list_suggestions(
     .fetch_all(&state.pool)
     .await?;
 
-    let mut suggestions = Suggestions::default();
+    let mut suggestions = Suggestions {
+        accounts: load_account_suggestions(&state.pool, &member).await?,
+        ..Suggestions::default()
+    };
     let mut seen_notes = HashSet::new();
     let mut seen_names = HashSet::new();
     for row in rows {
@@ -80,4 +95,29 @@ pub(super) async fn list_suggestions(
         }
     }
     Ok(Json(suggestions))
+}
+
+async fn load_account_suggestions(
+    pool: &PgPool,
+    member: &Membership,
+) -> ApiResult<Vec<AccountSuggestion>> {
+    Ok(sqlx::query_as!(
+        AccountSuggestion,
+        r#"SELECT type AS "entry_type!: EntryType", account_id AS "account_id!"
+           FROM (
+               SELECT DISTINCT ON (type) type, account_id, date, sequence
+               FROM (
+                   SELECT id, type, date, sequence FROM entries
+                   WHERE space_id = $1 AND created_by = $2 AND is_active AND parent_entry_id IS NULL
+                   ORDER BY date DESC, sequence DESC LIMIT 200
+               ) AS recent
+               JOIN entry_lines ON entry_id = recent.id AND position = 1 AND account_id IS NOT NULL
+               ORDER BY type, date DESC, sequence DESC
+           ) AS latest
+           ORDER BY date DESC, sequence DESC"#,
+        member.space_id,
+        member.person_id,
+    )
+    .fetch_all(pool)
+    .await?)
 }

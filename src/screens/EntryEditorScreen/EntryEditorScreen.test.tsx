@@ -138,6 +138,27 @@ test('the account last used for the type is preselected', async () => {
   expect(screen.getByRole('radio', {name: 'Bank'})).toBeChecked();
 });
 
+test('the user’s last account is preselected when Home lists only other members’ entries', async () => {
+  mockEndpoint('listSuggestions', () => ({
+    notes: [],
+    names: [],
+    accounts: [{type: 'sale', accountId: bank.id}],
+  }));
+  const entries = [
+    buildEntry({
+      type: 'sale',
+      author: buildPerson({id: 'ana'}),
+      lines: [buildLine(cash, 'in', 100)],
+    }),
+  ];
+
+  await openEditor(addEatery({entries}), {type: 'sale'});
+
+  expect(
+    await screen.findByRole('radio', {name: 'Bank', checked: true}),
+  ).toBeOnTheScreen();
+});
+
 test('a chosen account survives a change of type', async () => {
   await openEditor(addEatery());
   await pressControl('Bank', 'radio');
@@ -152,6 +173,7 @@ test('a suggested note matches without accents and brings its category', async (
   mockEndpoint('listSuggestions', () => ({
     notes: [{type: 'expense', note: 'Piña', categoryId: stock.id}],
     names: [],
+    accounts: [],
   }));
   await openEditor(addEatery({categories: [stock]}));
 

@@ -118,7 +118,7 @@ export const ledgerHandlers = [
 
   handle('listCategories', ({spaceId}, token) => findSpace(token, spaceId).categories),
 
-  handle('listSuggestions', () => ({notes: [], names: []})),
+  handle('listSuggestions', () => ({notes: [], names: [], accounts: []})),
 
   handle('listPeople', () => []),
 

@@ -302,6 +302,25 @@ async fn suggestions_are_the_distinct_recent_notes_and_names_of_unreversed_entri
                 {"type": "sale", "note": "Rice", "categoryId": null},
             ],
             "names": [{"type": "sale", "name": "Ben"}],
+            "accounts": [
+                {"type": "expense", "accountId": cash},
+                {"type": "sale", "accountId": cash},
+            ],
         })
+    );
+}
+
+#[sqlx::test]
+async fn the_suggested_account_is_the_callers_own_last_one(pool: PgPool) {
+    let (app, space, cash) = create_stall(pool).await;
+    let wallet = space.create_account("GCash", "ewallet", 0).await;
+    let ana = space.with_caller(&app.create_member(&space, "Ana", Role::Add).await);
+    ana.create_entry(&build_sale(cash, 500)).await;
+    ana.create_entry(&build_sale(wallet, 500)).await;
+    space.create_entry(&build_sale(cash, 500)).await;
+
+    assert_eq!(
+        ana.get_json("/suggestions").await["accounts"],
+        json!([{"type": "sale", "accountId": wallet}])
     );
 }
