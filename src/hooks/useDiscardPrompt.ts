@@ -10,17 +10,23 @@ export interface DiscardPrompt {
   skipPrompt: () => void;
 }
 
+export interface DiscardPromptOptions {
+  title?: string;
+  /** Keeps the screen open: the save can no longer be discarded, and only the screen can show its refusal. */
+  isSaving?: boolean;
+}
+
 /** Asks before a back button or gesture removes a screen with unsaved input. */
 export function useDiscardPrompt(
   isDirty: boolean,
-  title?: string,
+  {title, isSaving = false}: DiscardPromptOptions = {},
 ): DiscardPrompt {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard(title);
   const isPromptSkipped = useRef(false);
 
-  usePreventRemove(isDirty, async ({data}) => {
-    if (isPromptSkipped.current || (await confirmDiscard())) {
+  usePreventRemove(isDirty || isSaving, async ({data}) => {
+    if (isPromptSkipped.current || (!isSaving && (await confirmDiscard()))) {
       navigation.dispatch(data.action);
     }
   });

@@ -91,12 +91,12 @@ export function usePosting<Values extends FieldValues, Output = Values>(
   const {openFixFunds, ...fixFundsSheets} = useFixFunds(options);
   const {askAboutCounts, balanceCountSheet} = useBalanceCountQuestion('entry');
   const {errorMessage, showRefusal, clearRefusal} = useFormRefusal(options);
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const {closeScreen, skipPrompt} = useDiscardPrompt(
     options.isDirty ?? options.form?.formState.isDirty ?? false,
-    t('discard.entryTitle'),
+    {title: t('discard.entryTitle'), isSaving: isSubmitting},
   );
   const [id, setId] = useState(() => options.postingId ?? createUuid());
-  const [isSubmitting, setIsSubmitting] = useState(false);
   // A ref, because a second tap can arrive before the next render.
   const isLocked = useRef(false);
 

@@ -5,8 +5,9 @@ import type {Account} from '../../api/generated';
 import {getMissingCentavos, type Shortfall} from '../../utils/funds';
 import {formatCentavos} from '../../utils/money';
 import {Column} from '../atoms/Column';
+import {Icon} from '../atoms/Icon';
 import {DividedList} from '../molecules/ListCard';
-import {ListRow} from '../molecules/ListRow';
+import {ListRow, type ListRowProps} from '../molecules/ListRow';
 import {Sheet} from './Sheet';
 
 export type FixFundsChoice = 'account' | 'card' | 'transfer' | 'income';
@@ -40,6 +41,21 @@ export function FixFundsSheet({
     required: formatCentavos(shortfall.requiredCentavos),
   };
   const [bestAccount] = otherAccounts;
+
+  /** An unavailable choice is plain text, because a disabled row would fade its reason. */
+  function getChoiceProps(
+    choice: FixFundsChoice,
+    accounts: Account[],
+  ): Partial<ListRowProps> {
+    return accounts.length > 0 || canAddAccount
+      ? {onPress: () => onChoose(choice)}
+      : {
+          iconTone: 'neutral',
+          titleColor: 'textMuted',
+          trailing: <Icon name="lock-outline" color="textMuted" />,
+        };
+  }
+
   return (
     <Sheet
       visible={visible}
@@ -63,8 +79,7 @@ export function FixFundsSheet({
                       : 'fixFunds.managerOnly',
                   )
             }
-            disabled={!bestAccount && !canAddAccount}
-            onPress={() => onChoose('account')}
+            {...getChoiceProps('account', otherAccounts)}
           />
           <ListRow
             icon="credit-card-outline"
@@ -73,8 +88,7 @@ export function FixFundsSheet({
               cards.map(({name}) => name).join(', ') ||
               t(canAddAccount ? 'fixFunds.noCard' : 'fixFunds.managerOnly')
             }
-            disabled={cards.length === 0 && !canAddAccount}
-            onPress={() => onChoose('card')}
+            {...getChoiceProps('card', cards)}
           />
           <ListRow
             icon="swap-horizontal"

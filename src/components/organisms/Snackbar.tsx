@@ -5,12 +5,12 @@ import {
   Easing,
   Platform,
   StyleSheet,
+  View,
 } from 'react-native';
 import {
   animationFunctions,
   Notifier,
   NotifierRoot,
-  type Offsets,
 } from 'react-native-notifier';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -20,6 +20,7 @@ import {ColorSchemeContext, useTheme} from '../../hooks/useTheme';
 import {Button} from '../atoms/Button';
 import {Row} from '../atoms/Row';
 import {Text} from '../atoms/Text';
+import {KeyboardAvoider} from '../molecules/KeyboardAvoider';
 
 const DEFAULT_DURATION_MS = 4000;
 /** Clears the tab bar with its add button, and a screen's footer button. */
@@ -34,8 +35,6 @@ export interface SnackbarOptions {
 
 interface SnackbarProps extends SnackbarOptions {
   durationMs: number;
-  /** Holds the keyboard's height. */
-  offsets: Offsets;
 }
 
 function CountdownBar({durationMs}: {durationMs: number}): ReactElement {
@@ -63,23 +62,13 @@ function CountdownBar({durationMs}: {durationMs: number}): ReactElement {
   );
 }
 
-function Snackbar({
-  message,
-  action,
-  durationMs,
-  offsets,
-}: SnackbarProps): ReactElement {
+function Snackbar({message, action, durationMs}: SnackbarProps): ReactElement {
   const inverseScheme = useTheme().scheme === 'dark' ? 'light' : 'dark';
   const {brandSoft} = palettes[inverseScheme].background;
 
   return (
     <ColorSchemeContext value={inverseScheme}>
-      <Row
-        gap="md"
-        style={[
-          styles.snackbar,
-          {backgroundColor: brandSoft, marginBottom: offsets.bottom},
-        ]}>
+      <Row gap="md" style={[styles.snackbar, {backgroundColor: brandSoft}]}>
         <Text fill role="status" style={styles.message}>
           {message}
         </Text>
@@ -101,17 +90,22 @@ function Snackbar({
 export function SnackbarHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <NotifierRoot
-      position="bottom"
-      // An offset inside the snackbar would take the touches of the tab bar.
-      containerStyle={{bottom: insets.bottom + BOTTOM_OFFSET}}
-      ignoreSafeAreaInsets
-      animationFunction={animationFunctions.fadeInOut}
-      swipeDirection="horizontal"
-      idStrategy="random"
-      queueMode="reset"
-      hideOnPress={false}
-    />
+    // An offset inside the snackbar would take the touches of the tab bar or of Save, so the host moves instead.
+    <KeyboardAvoider style={[StyleSheet.absoluteFill, styles.passThrough]}>
+      <View style={styles.passThrough}>
+        <NotifierRoot
+          position="bottom"
+          containerStyle={{bottom: insets.bottom + BOTTOM_OFFSET}}
+          ignoreSafeAreaInsets
+          ignoreKeyboard
+          animationFunction={animationFunctions.fadeInOut}
+          swipeDirection="horizontal"
+          idStrategy="random"
+          queueMode="reset"
+          hideOnPress={false}
+        />
+      </View>
+    </KeyboardAvoider>
   );
 }
 
@@ -156,6 +150,7 @@ export function showSnackbar({
 }
 
 const styles = StyleSheet.create({
+  passThrough: {flex: 1, pointerEvents: 'box-none'},
   snackbar: {
     minHeight: sizes.touchTarget + spacing.xs,
     marginHorizontal: spacing.lg,

@@ -54,7 +54,7 @@ export function useAccountEditorScreen({
     },
   });
   const {isDirty, isSubmitting} = form.formState;
-  const {closeScreen} = useDiscardPrompt(isDirty && !isSubmitting);
+  const {closeScreen} = useDiscardPrompt(isDirty, {isSaving: isSubmitting});
 
   function selectKind(kind: Account['kind']): void {
     if (form.getValues('name') === suggestName(form.getValues('kind'))) {
