@@ -7,6 +7,7 @@ import {
 import {Provider} from 'react-redux';
 import {useServices} from '../services/ServicesContext';
 import {createStore} from './createStore';
+import {LanguageSync} from './LanguageSync';
 import {OfflineDataLoader} from './OfflineDataLoader';
 import {QueueContext} from './queue/QueueContext';
 import {QueueSender} from './queue/QueueSender';
@@ -26,6 +27,7 @@ export function StoreProvider({children}: PropsWithChildren): ReactElement {
     <Provider store={store}>
       <QueueContext value={sender}>
         <OfflineDataLoader />
+        <LanguageSync />
         {children}
       </QueueContext>
     </Provider>

@@ -69,6 +69,22 @@ test('a new language applies to the app and is sent to the server', async () => 
   );
 });
 
+test('a language that is chosen offline is sent after reconnecting', async () => {
+  const {user, setOnline} = await pressProfileButton('Language, English');
+  await setOnline(false);
+  await user.press(await screen.findByRole('radio', {name: /Filipino/}));
+  await screen.findByText('Sa phone na ito');
+  expect(listRequests('updateMe')).toEqual([]);
+
+  await setOnline(true);
+
+  await waitFor(() =>
+    expect(listRequests('updateMe')).toEqual([
+      {profileUpdate: {language: 'fil'}},
+    ]),
+  );
+});
+
 test('a denied camera permission offers the system settings', async () => {
   const {user, services} = await pressProfileButton('Add a photo');
   services.photoPicker.result = {status: 'permission_denied'};

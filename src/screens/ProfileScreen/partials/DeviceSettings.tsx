@@ -1,24 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useUpdateMeMutation} from '../../../api/generated';
 import {ListCard} from '../../../components/molecules/ListCard';
 import {SectionHeader} from '../../../components/molecules/SectionHeader';
 import {OptionField} from '../../../components/organisms/OptionField';
 import {useLanguage} from '../../../hooks/useLanguage';
 import {usePreferences} from '../../../hooks/usePreferences';
-import type {Language} from '../../../i18n/resources';
 
 export function DeviceSettings(): ReactElement {
   const {t} = useTranslation('profile');
   const {theme, setTheme, setLanguage} = usePreferences();
-  const [updateMe] = useUpdateMeMutation();
-
-  /** The server's copy only selects the language of emails, so the change does not wait for it. */
-  function changeLanguage(language: Language): void {
-    setLanguage(language);
-    updateMe({profileUpdate: {language}});
-  }
 
   return (
     <>
@@ -28,7 +19,7 @@ export function DeviceSettings(): ReactElement {
           icon="translate"
           label={t('language.label')}
           value={useLanguage()}
-          onChange={changeLanguage}
+          onChange={setLanguage}
           options={[
             {value: 'en', label: t('language.en')},
             {value: 'fil', label: t('language.fil')},
