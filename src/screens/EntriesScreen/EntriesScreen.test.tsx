@@ -2,6 +2,7 @@ import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 
 import {buildEntry} from '../../../test/builders';
 import {openRoute, renderApp, type RenderedApp} from '../../../test/renderApp';
+import {addSpace} from '../../../test/server/database';
 import {dropConnection} from '../../../test/server/endpoint';
 import {listRequests, mockEndpoint} from '../../../test/server/server';
 import type {ListEntriesApiResponse} from '../../api/generated';
@@ -132,4 +133,20 @@ test('entries that were loaded stay readable after an offline restart', async ()
   await openRoute({name: 'Entries'});
 
   expect(await screen.findByText('Lunch sales')).toBeOnTheScreen();
+});
+
+test('a list that cannot load shows the matching entries of Home', async () => {
+  mockEndpoint('listEntries', dropConnection);
+  const space = addSpace({
+    entries: [
+      buildEntry({type: 'sale', note: 'Turon'}),
+      buildEntry({type: 'expense', note: 'Ice'}),
+    ],
+  });
+
+  await renderApp({space, route: {name: 'Entries', params: {types: ['sale']}}});
+
+  expect(await screen.findByText(/^Couldn’t refresh/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: /^Turon/})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /^Ice/})).toBeNull();
 });

@@ -26,7 +26,7 @@ export function EntriesScreen({
   route,
   navigation,
 }: RootScreenProps<'Entries'>): ReactElement {
-  const {t} = useTranslation(['history', 'common']);
+  const {t} = useTranslation(['history', 'common', 'home']);
   const {today, isGroup, canAdd} = useCurrentSpace();
   const model = useEntriesScreen(route.params ?? {});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
@@ -34,6 +34,7 @@ export function EntriesScreen({
 
   const sections: PagedSection<ListedEntry>[] = [
     {key: 'pending', title: t('common:pending'), data: model.pendingEntries},
+    {key: 'recent', title: t('home:latestEntries'), data: model.recentEntries},
     ...model.days.map(day => ({
       key: day.date,
       title: formatDateWithDay(day.date, today),
@@ -123,7 +124,9 @@ export function EntriesScreen({
             entry={entry}
             today={today}
             showsAuthor={isGroup}
-            showsDate={entry.isPending === true}
+            showsDate={
+              entry.isPending === true || model.recentEntries.includes(entry)
+            }
             onPress={() =>
               navigation.navigate('EntryDetail', {
                 entryId: entry.id,

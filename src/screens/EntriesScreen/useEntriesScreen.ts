@@ -11,6 +11,7 @@ import {useAccounts} from '../../hooks/useAccounts';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {usePendingEntries} from '../../hooks/usePendingEntries';
+import {useRecentEntries} from '../../hooks/useRecentEntries';
 import {i18n} from '../../i18n/i18n';
 import {
   mergePendingEntries,
@@ -25,6 +26,8 @@ export interface EntriesScreenModel {
   query: PagedQuery;
   days: EntryDay[];
   pendingEntries: ListedEntry[];
+  /** Home's entries that are missing from `days` because the list failed to load. */
+  recentEntries: ListedEntry[];
   totals: ListEntriesApiResponse['totals'] | undefined;
   filters: EntryFilters;
   setFilters: (filters: EntryFilters) => void;
@@ -65,11 +68,26 @@ export function useEntriesScreen(
     usePendingEntries().filter(entry => matchesFilters(entry, filters, search)),
     days.flatMap(day => day.entries),
   ).filter(entry => entry.isPending);
+  // Home is refetched after every sync, so it can hold entries that a failed list lacks.
+  const listedIds = new Set(days.flatMap(day => day.entries.map(({id}) => id)));
+  const recentEntries = useRecentEntries().filter(
+    entry =>
+      query.error !== undefined &&
+      !entry.isPending &&
+      !listedIds.has(entry.id) &&
+      matchesFilters(entry, filters, search),
+  );
+  const hasDeviceEntries = pendingEntries.length + recentEntries.length > 0;
 
   return {
-    query,
+    // Defined data replaces the error screen with a banner over the device's entries.
+    query:
+      query.error && hasDeviceEntries
+        ? {...query, currentData: pages ?? []}
+        : query,
     days,
     pendingEntries,
+    recentEntries,
     totals: pages?.[0].totals,
     filters,
     setFilters,
