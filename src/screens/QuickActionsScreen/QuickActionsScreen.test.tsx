@@ -31,6 +31,15 @@ test('adding, removing and reordering changes the buttons on Home', async () => 
   expect(space.quickActions).toEqual(['bill', 'expense']);
 });
 
+test('a seventh action is disabled, with the reason', async () => {
+  await openEditor(['sale', 'expense', 'transfer', 'bill', 'receivable']);
+
+  await pressButtons('Add Loan');
+
+  expect(await screen.findByText(/^Home is full/)).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Add Pay day'})).toBeDisabled();
+});
+
 test('a failed save says why and keeps the choice', async () => {
   mockEndpoint('setQuickActions', dropConnection);
   await openEditor(['sale']);
