@@ -2828,6 +2828,10 @@ export type ShareableProfit = {
 export type SetSpendingLimitRequest = {
   limitCentavos: Amount;
 };
+export type AccountSuggestion = {
+  accountId: string;
+  type: EntryType;
+};
 export type NameSuggestion = {
   name: string;
   type: EntryType;
@@ -2839,6 +2843,9 @@ export type NoteSuggestion = {
   type: EntryType;
 };
 export type Suggestions = {
+  /** The account that the caller last used for each type in their own latest 200 entries, most
+    recent first. */
+  accounts: AccountSuggestion[];
   names: NameSuggestion[];
   notes: NoteSuggestion[];
 };
