@@ -43,11 +43,12 @@ export async function runStatement(
 
 export async function createDatabaseIfMissing(
   databaseUrl: string,
+  templateName = 'template1',
 ): Promise<void> {
   try {
     await runStatement(
       getSiblingDatabaseUrl('postgres'),
-      `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)}`,
+      `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE ${escapeIdentifier(templateName)}`,
     );
   } catch (error) {
     if (
@@ -59,10 +60,13 @@ export async function createDatabaseIfMissing(
   }
 }
 
-export async function recreateDatabase(databaseUrl: string): Promise<void> {
+export async function recreateDatabase(
+  databaseUrl: string,
+  templateName?: string,
+): Promise<void> {
   await runStatement(
     getSiblingDatabaseUrl('postgres'),
     `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
   );
-  await createDatabaseIfMissing(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl, templateName);
 }

@@ -1,5 +1,6 @@
 import type {Space} from '../src/api/generated';
-import {createApiClient, type ApiClient} from './apiClient';
+import {createApiClient} from './apiClient';
+import type {ApiClient} from './apiOperations';
 import {TIME_ZONE} from './dates';
 import {Inbox} from './Inbox';
 import type {Stack} from './stack';
