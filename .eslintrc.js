@@ -38,7 +38,7 @@ function restrictImports(...patterns) {
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'server/', 'src/api/generated.ts'],
+  ignorePatterns: ['build/', '/server/', 'src/api/generated.ts'],
   reportUnusedDisableDirectives: true,
   overrides: [
     {files: ['*.mts'], parser: '@typescript-eslint/parser'},

@@ -1,5 +1,9 @@
 import {handle} from '../endpoint';
 
 export const clubHandlers = [
-  handle('getSavingsClub', () => ({cycle: null, earlierCycles: [], includedPendingIds: []})),
+  handle('getSavingsClub', () => ({
+    cycle: null,
+    earlierCycles: [],
+    includedPendingIds: [],
+  })),
 ];

@@ -1,4 +1,11 @@
-import {addSpace, addUser, authenticate, database, findSpace, toSpace} from '../database';
+import {
+  addSpace,
+  addUser,
+  authenticate,
+  database,
+  findSpace,
+  toSpace,
+} from '../database';
 import {handle, refuse} from '../endpoint';
 
 export const SIGN_IN_CODE = '012345';
@@ -24,7 +31,9 @@ export const identityHandlers = [
     Object.assign(authenticate(token).profile, profileUpdate),
   ),
 
-  handle('listSpaces', (_args, token) => authenticate(token).spaces.map(toSpace)),
+  handle('listSpaces', (_args, token) =>
+    authenticate(token).spaces.map(toSpace),
+  ),
 
   handle('createSpace', ({createSpaceRequest: {id, name, purpose}}, token) =>
     toSpace(addSpace({id, name, purpose}, authenticate(token))),

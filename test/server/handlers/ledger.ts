@@ -1,16 +1,26 @@
 import type {EntrySummary, EntryType} from '../../../src/api/generated';
 import {sumCentavos} from '../../../src/utils/money';
 import {buildAccount, buildEntry, buildPerson, TODAY} from '../../builders';
-import {authenticate, database, findSpace, type SpaceRecords} from '../database';
+import {
+  authenticate,
+  database,
+  findSpace,
+  type SpaceRecords,
+} from '../database';
 import {handle, refuse, type Resolver} from '../endpoint';
 
 const MONTH = TODAY.slice(0, 7);
 
-function moveBalances(space: SpaceRecords, entry: EntrySummary, sign: 1 | -1): void {
+function moveBalances(
+  space: SpaceRecords,
+  entry: EntrySummary,
+  sign: 1 | -1,
+): void {
   for (const {account, amountCentavos, direction} of entry.lines) {
     const record = space.accounts.find(({id}) => id === account?.id);
     if (record) {
-      record.balanceCentavos += sign * (direction === 'in' ? amountCentavos : -amountCentavos);
+      record.balanceCentavos +=
+        sign * (direction === 'in' ? amountCentavos : -amountCentavos);
     }
   }
 }
@@ -25,11 +35,16 @@ function sumMonth({entries}: SpaceRecords, ...types: EntryType[]): number {
 
 function sumBalances({accounts}: SpaceRecords, ...kinds: string[]): number {
   return sumCentavos(
-    accounts.filter(({kind}) => kinds.includes(kind)).map(account => account.balanceCentavos),
+    accounts
+      .filter(({kind}) => kinds.includes(kind))
+      .map(account => account.balanceCentavos),
   );
 }
 
-function listIncludedIds(space: SpaceRecords, pendingIds?: string | null): string[] {
+function listIncludedIds(
+  space: SpaceRecords,
+  pendingIds?: string | null,
+): string[] {
   return [...space.entries, ...space.accounts]
     .map(({id}) => id)
     .filter(id => pendingIds?.includes(id));
@@ -61,10 +76,12 @@ export const createEntry = (({spaceId, createEntryRequest: request}, token) => {
   if (!isUndone && !space.entries.some(entry => entry.id === id)) {
     const lines = (request.lines ?? []).map(line => ({
       account: line.accountId
-        ? space.accounts.find(account => account.id === line.accountId) ??
-          refuse(404, {code: 'not_found'})
+        ? (space.accounts.find(account => account.id === line.accountId) ??
+          refuse(404, {code: 'not_found'}))
         : null,
-      coveredBy: line.coveredByPersonId ? buildPerson({id: line.coveredByPersonId}) : null,
+      coveredBy: line.coveredByPersonId
+        ? buildPerson({id: line.coveredByPersonId})
+        : null,
       isWaived: line.isWaived ?? false,
       direction: line.direction,
       amountCentavos: line.amountCentavos,
@@ -80,13 +97,22 @@ export const createEntry = (({spaceId, createEntryRequest: request}, token) => {
       direction: directions.size === 1 ? lines[0].direction : null,
       dueDate: request.dueDate ?? null,
       counterparty: request.counterparty ?? null,
-      category: space.categories.find(category => category.id === request.categoryId) ?? null,
-      author: buildPerson({id: space.personId, name: authenticate(token).profile.nickname ?? ''}),
+      category:
+        space.categories.find(category => category.id === request.categoryId) ??
+        null,
+      author: buildPerson({
+        id: space.personId,
+        name: authenticate(token).profile.nickname ?? '',
+      }),
     });
     space.entries.push(entry);
     moveBalances(space, entry, 1);
   }
-  return {id, isUndone, entries: space.entries.filter(entry => entry.id === id)};
+  return {
+    id,
+    isUndone,
+    entries: space.entries.filter(entry => entry.id === id),
+  };
 }) satisfies Resolver<'createEntry'>;
 
 export const undoEntry = (({spaceId, entryId}, token) => {
@@ -110,13 +136,17 @@ export const ledgerHandlers = [
     if (existing) {
       return existing;
     }
-    const balanceCentavos = kind === 'credit' ? -openingBalanceCentavos : openingBalanceCentavos;
+    const balanceCentavos =
+      kind === 'credit' ? -openingBalanceCentavos : openingBalanceCentavos;
     const account = buildAccount({id, kind, name, balanceCentavos});
     accounts.push(account);
     return account;
   }),
 
-  handle('listCategories', ({spaceId}, token) => findSpace(token, spaceId).categories),
+  handle(
+    'listCategories',
+    ({spaceId}, token) => findSpace(token, spaceId).categories,
+  ),
 
   handle('listSuggestions', () => ({notes: [], names: [], accounts: []})),
 

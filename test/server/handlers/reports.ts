@@ -1,7 +1,13 @@
-import type {MonthProfit, MonthReport, SpendingLimit} from '../../../src/api/generated';
+import type {
+  MonthProfit,
+  MonthReport,
+  SpendingLimit,
+} from '../../../src/api/generated';
 import {handle} from '../endpoint';
 
-export function buildMonthProfit(overrides: Partial<MonthProfit> = {}): MonthProfit {
+export function buildMonthProfit(
+  overrides: Partial<MonthProfit> = {},
+): MonthProfit {
   return {
     month: '2027-03',
     salesCentavos: 0,
@@ -14,7 +20,9 @@ export function buildMonthProfit(overrides: Partial<MonthProfit> = {}): MonthPro
   };
 }
 
-export function buildMonthReport(overrides: Partial<MonthReport> = {}): MonthReport {
+export function buildMonthReport(
+  overrides: Partial<MonthReport> = {},
+): MonthReport {
   return {
     ...buildMonthProfit(),
     paySettledCentavos: 0,
@@ -23,12 +31,19 @@ export function buildMonthReport(overrides: Partial<MonthReport> = {}): MonthRep
     cash: {openingCentavos: 0, closingCentavos: 0, kinds: [], changes: []},
     spending: [],
     limits: [],
-    outstanding: {billsCentavos: 0, receivablesCentavos: 0, loansOwedToSpaceCentavos: 0, loansOwedBySpaceCentavos: 0},
+    outstanding: {
+      billsCentavos: 0,
+      receivablesCentavos: 0,
+      loansOwedToSpaceCentavos: 0,
+      loansOwedBySpaceCentavos: 0,
+    },
     ...overrides,
   };
 }
 
-export function buildSpendingLimit(overrides: Partial<SpendingLimit> = {}): SpendingLimit {
+export function buildSpendingLimit(
+  overrides: Partial<SpendingLimit> = {},
+): SpendingLimit {
   return {
     categoryId: 'stock',
     categoryName: 'Stock',
