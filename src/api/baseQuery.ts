@@ -4,6 +4,7 @@ import type {RootState, ThunkExtra} from '../store/createStore';
 import {readWithPendingIds} from '../store/queue/pendingIds';
 import {sessionEnded} from '../store/sessionSlice';
 import {isPhotoUpload, toFormData} from './photoUpload';
+import {translateRemovedMemberName} from './removedMemberNames';
 import {toRequestError, type RequestError} from './requestError';
 
 // Android's HTTP client has no timeout of its own.
@@ -37,6 +38,7 @@ async function sendRequest<Data>(
         ...(token && {Authorization: `Bearer ${token}`}),
         ...(isUpload && {'Content-Type': 'multipart/form-data'}),
       },
+      parseReviver: translateRemovedMemberName,
       timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       signal,
     });

@@ -49,7 +49,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: {flexShrink: 1},
+  // `minWidth` lets a word that is wider than its row break instead of overflowing.
+  text: {flexShrink: 1, minWidth: 0},
   struck: {textDecorationLine: 'line-through'},
   fill: {flex: 1},
 });

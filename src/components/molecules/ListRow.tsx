@@ -18,6 +18,8 @@ export interface ListRowProps extends Pick<
   titleColor?: ColorName;
   subtitleColor?: ColorName;
   struck?: boolean;
+  /** Lifts the two-line limit, for a title whose end matters as much as its start. */
+  showsFullTitle?: boolean;
   /** Shorthand for a leading IconTile. */
   icon?: IconName;
   iconTone?: IconTileProps['tone'];
@@ -36,6 +38,7 @@ export function ListRow({
   title,
   subtitle,
   struck,
+  showsFullTitle,
   titleColor = struck ? 'textMuted' : 'text',
   subtitleColor = 'textMuted',
   icon,
@@ -56,7 +59,7 @@ export function ListRow({
           variant="bodyStrong"
           color={titleColor}
           struck={struck}
-          numberOfLines={2}>
+          numberOfLines={showsFullTitle ? undefined : 2}>
           {title}
         </Text>
         {subtitle ? (

@@ -33,6 +33,7 @@ export function ActivityScreen({
         icon={icon}
         iconTone={tone}
         title={title}
+        showsFullTitle
         subtitle={subtitle}
         trailing={
           entry ? <Amount centavos={entry.amountCentavos} /> : undefined

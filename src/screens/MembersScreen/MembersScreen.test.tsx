@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildId} from '../../../test/builders';
+import {createFakeServices} from '../../../test/fakes/createFakeServices';
 import {
   INVITE_LINK,
   buildGroupPerson,
@@ -98,6 +99,25 @@ test('the last manager is told why they cannot leave', async () => {
   await pressButtons(app, 'Leave group', 'Leave group');
 
   expect(await screen.findByText(/^A group needs a manager/)).toBeOnTheScreen();
+});
+
+test('the last manager is not offered another role', async () => {
+  const app = await openMembers();
+
+  await pressButtons(app, /Tess \(you\)/);
+
+  expect(await screen.findByText(/^A group needs a manager/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Save role'})).toBeNull();
+});
+
+test('a deleted account is named in the app’s language', async () => {
+  Object.assign(people[1], {name: 'Removed member 1', kind: 'former_member'});
+  const services = createFakeServices();
+  services.device.getLocale = () => 'fil-PH';
+
+  await renderApp({space: addSpace(), route: {name: 'Members'}, services});
+
+  expect(await screen.findByText('Dating miyembro 1')).toBeOnTheScreen();
 });
 
 test('a failed email keeps the typed address', async () => {

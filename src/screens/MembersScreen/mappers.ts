@@ -26,6 +26,11 @@ export function groupPeopleByKind(people: Person[]): PeopleByKind {
   };
 }
 
+export function isLastManager(member: Person, members: Person[]): boolean {
+  const managers = members.filter(({role}) => role === 'manage');
+  return managers.length === 1 && managers[0].id === member.id;
+}
+
 /** "Jun 22": the date of `instant` in the space's time zone. */
 export function formatSpaceDate(
   instant: string,

@@ -8,6 +8,7 @@ import {ListCard} from '../../../components/molecules/ListCard';
 import {ListRow} from '../../../components/molecules/ListRow';
 import {SectionHeader} from '../../../components/molecules/SectionHeader';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
+import {isLastManager} from '../mappers';
 import {useSheetTarget} from '../useSheetTarget';
 import {MemberSheet} from './MemberSheet';
 
@@ -27,6 +28,7 @@ export function MemberList({members}: {members: Person[]}): ReactElement {
               key={id}
               leading={<Avatar name={name} photoUrl={photoUrl} />}
               title={isMe ? t('members.you', {name}) : name}
+              showsFullTitle
               subtitle={t(`roles.${role}.summary`)}
               trailing={<Badge label={t(`roles.${role}.name`)} />}
               onPress={canManage ? () => sheet.open(member) : undefined}
@@ -35,7 +37,12 @@ export function MemberList({members}: {members: Person[]}): ReactElement {
         })}
       </ListCard>
       {sheet.target ? (
-        <MemberSheet key={sheet.key} {...sheet.control} member={sheet.target} />
+        <MemberSheet
+          key={sheet.key}
+          {...sheet.control}
+          member={sheet.target}
+          isLastManager={isLastManager(sheet.target, members)}
+        />
       ) : null}
     </>
   );

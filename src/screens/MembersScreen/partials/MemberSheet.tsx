@@ -7,6 +7,7 @@ import {
   type Person,
 } from '../../../api/generated';
 import {Button} from '../../../components/atoms/Button';
+import {Banner} from '../../../components/molecules/Banner';
 import {RequestButton} from '../../../components/molecules/RequestButton';
 import {Sheet} from '../../../components/organisms/Sheet';
 import {useConfirm} from '../../../hooks/useConfirm';
@@ -15,11 +16,17 @@ import {useConfirmedRequest} from '../../../hooks/useConfirmedRequest';
 import type {SheetControl} from '../useSheetTarget';
 import {RolePicker} from './RolePicker';
 
+interface MemberSheetProps extends SheetControl {
+  member: Person;
+  isLastManager: boolean;
+}
+
 export function MemberSheet({
   member,
+  isLastManager,
   ...sheetProps
-}: SheetControl & {member: Person}): ReactElement {
-  const {t} = useTranslation(['groups', 'common']);
+}: MemberSheetProps): ReactElement {
+  const {t} = useTranslation(['groups', 'common', 'errors']);
   const {spaceId} = useCurrentSpace();
   const confirm = useConfirm();
   const sendConfirmed = useConfirmedRequest();
@@ -63,6 +70,13 @@ export function MemberSheet({
     );
   }
 
+  if (isLastManager) {
+    return (
+      <Sheet {...sheetProps} title={name} message={member.email ?? undefined}>
+        <Banner message={t('errors:last_manager')} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       {...sheetProps}
