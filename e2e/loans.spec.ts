@@ -125,6 +125,7 @@ test('a loan to a new name is saved offline and sent after a restart', async ({
   await pressButton(page, 'New loan');
   await lendToNewPerson(page, 'Jun', '300');
   await expect(page.getByText('Waiting to send')).toBeVisible();
+  await expect(page.getByTestId('owed-to-space')).toHaveText('₱300.00');
   await phone.restartApp();
   await expect(page.getByTestId('cash-on-hand')).toHaveText('₱700.00');
   await phone.goOnline();

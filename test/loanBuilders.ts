@@ -8,6 +8,7 @@ import type {
   PersonSummary,
 } from '../src/api/generated';
 import {buildEntry} from './builders';
+import {buildLoanOverview} from './server/handlers/loans';
 import {mockEndpoint} from './server/server';
 
 type DebtOverrides = Partial<DebtSummary>;
@@ -88,13 +89,7 @@ export function mockLoans(
     savedPeople.push(person);
     return person;
   });
-  mockEndpoint('getLoans', () => ({
-    totals: {owedToSpaceCentavos: 0, owedBySpaceCentavos: 0},
-    openPairs: [],
-    settledPairs: [],
-    groupPairs: [],
-    ...overview,
-  }));
+  mockEndpoint('getLoans', () => buildLoanOverview(overview));
   for (const name of [
     'createLoan',
     'createRepayment',

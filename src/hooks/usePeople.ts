@@ -1,12 +1,16 @@
 import {useCallback, useMemo} from 'react';
 import {v7 as createUuid} from 'uuid';
 
-import {useListPeopleQuery, type PersonSummary} from '../api/generated';
+import {
+  useListPeopleQuery,
+  type Person,
+  type PersonSummary,
+} from '../api/generated';
 import {useOperations} from './useOperations';
 import {useQueue} from './useQueue';
 
 export interface People {
-  /** Members and name-only people, with those that this device has not sent yet. */
+  /** Members and name-only people, with those that this device has not sent yet, then former members. */
   people: PersonSummary[];
   /** Queues a name-only person, whose id a later operation can use at once. */
   addPerson: (name: string) => PersonSummary;
@@ -22,7 +26,12 @@ export function usePeople(spaceId: string): People {
     const queuedPeople = operations
       .flatMap(({preview}) => preview.person ?? [])
       .filter(({id}) => !savedIds.has(id));
-    return [...(savedPeople ?? []), ...queuedPeople];
+    const isFormer = ({kind}: Person): boolean => kind === 'former_member';
+    return [
+      ...(savedPeople ?? []).filter(person => !isFormer(person)),
+      ...queuedPeople,
+      ...(savedPeople ?? []).filter(isFormer),
+    ];
   }, [operations, savedPeople]);
 
   const addPerson = useCallback(

@@ -5,10 +5,11 @@ import {api} from '../api/generated';
 import {useAppDispatch, useAppSelector} from './hooks';
 import {selectCurrentSpace, selectSpaces} from './selectors';
 
-/** What Home, Bills and the editors need, so that any space works offline without an earlier visit. */
+/** What Home, Bills, Loans and the editors need, so that any space works offline without an earlier visit. */
 const SPACE_ENDPOINTS = [
   'getHome',
   'getBillOverview',
+  'getLoans',
   'getSavingsClub',
   'listCategories',
   'listPeople',
@@ -34,6 +35,7 @@ export function OfflineDataLoader(): null {
     hasSession && currentSpaceId ? {spaceId: currentSpaceId} : skipToken;
   api.endpoints.getHome.useQuerySubscription(spaceArgs);
   api.endpoints.getBillOverview.useQuerySubscription(spaceArgs);
+  api.endpoints.getLoans.useQuerySubscription(spaceArgs);
   api.endpoints.getSavingsClub.useQuerySubscription(spaceArgs);
   api.endpoints.listCategories.useQuerySubscription(spaceArgs);
   api.endpoints.listPeople.useQuerySubscription(spaceArgs);

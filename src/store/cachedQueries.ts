@@ -11,6 +11,7 @@ const ESSENTIAL_ENDPOINTS = new Set([
   'listSpaces',
   'getHome',
   'getBillOverview',
+  'getLoans',
   'getSavingsClub',
   'listSuggestions',
   'listCategories',

@@ -118,3 +118,19 @@ export function describeMovement(entry: EntrySummary): string {
     .map(describeLines)
     .join(' → ');
 }
+
+/** Who gave the money of a loan or a repayment to whom: "Cash → Ben". */
+export function describeDebtMovement(entry: EntrySummary): string {
+  const {type, lender, borrower, lines} = entry;
+  const names = [lender, borrower].map(
+    person => person?.name ?? lines[0]?.account?.name,
+  );
+  const [source, destination] = type === 'loan' ? names : names.reverse();
+  if (source && destination) {
+    return `${source} → ${destination}`;
+  }
+  const key = type === 'loan' ? 'loan' : 'repayment';
+  return i18n.t(`entryRow:${key}.${source ? 'from' : 'to'}`, {
+    name: source ?? destination,
+  });
+}

@@ -2,6 +2,7 @@ import type {
   DebtSummary,
   Direction,
   EntrySummary,
+  LoanOverview,
   LoanPair,
 } from '../api/generated';
 import type {CalendarDate} from './dates';
@@ -52,6 +53,20 @@ export function listDebts(pair: LoanPair): [Debt, Debt] {
   return pair.netCentavos < 0
     ? [otherDebt, personDebt]
     : [personDebt, otherDebt];
+}
+
+export function listPairs(overview: LoanOverview | undefined): LoanPair[] {
+  return overview ? [...overview.openPairs, ...overview.settledPairs] : [];
+}
+
+/** The pair of the two parties, in either order. */
+export function findPair(
+  pairs: LoanPair[],
+  ids: DebtPartyIds,
+): LoanPair | undefined {
+  return pairs.find(pair =>
+    listDebts(pair).some(debt => hasParties(debt, ids)),
+  );
 }
 
 export function listOpenDebts(pair: LoanPair): Debt[] {

@@ -12,11 +12,21 @@ import {clubHandlers} from './handlers/clubs';
 import {groupHandlers} from './handlers/groups';
 import {identityHandlers} from './handlers/identity';
 import {ledgerHandlers} from './handlers/ledger';
+import {loanHandlers} from './handlers/loans';
 import {notificationHandlers} from './handlers/notifications';
 import {reportHandlers} from './handlers/reports';
 
 /** The in-memory server. It stores and returns records; the real server's tests cover the rules. */
-export const server = setupServer(...billHandlers, ...clubHandlers, ...groupHandlers, ...identityHandlers, ...ledgerHandlers, ...notificationHandlers, ...reportHandlers);
+export const server = setupServer(
+  ...billHandlers,
+  ...clubHandlers,
+  ...groupHandlers,
+  ...identityHandlers,
+  ...ledgerHandlers,
+  ...loanHandlers,
+  ...notificationHandlers,
+  ...reportHandlers,
+);
 
 /** Replaces the endpoint's handler until the end of the test. */
 export function mockEndpoint<Name extends EndpointName>(

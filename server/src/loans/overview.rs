@@ -13,8 +13,10 @@ use super::{
 };
 use crate::{
     error::ApiResult,
-    extract::Json,
+    extract::{Json, Query},
+    ledger::begin_snapshot,
     membership::{CanView, Member, Membership, Role},
+    pending::PendingQuery,
     person_summary::load_person_summaries,
     spaces::SpaceKind,
     state::AppState,
@@ -30,6 +32,8 @@ pub(super) struct LoanOverview {
     settled_pairs: Vec<LoanPair>,
     /// In a Personal space, the caller's open debts in their groups. Otherwise empty.
     group_pairs: Vec<GroupLoanPair>,
+    /// Those of `pendingIds` that the pairs already count.
+    included_pending_ids: Vec<Uuid>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -41,13 +45,24 @@ struct GroupLoanPair {
 }
 
 /// Get who owes whom
-#[utoipa::path(get, path = "/spaces/{spaceId}/loans", tag = "loans", responses((status = OK, body = LoanOverview)))]
+#[utoipa::path(get, path = "/spaces/{spaceId}/loans", tag = "loans", params(PendingQuery),
+    responses((status = OK, body = LoanOverview)))]
 pub(super) async fn get_loans(
     State(state): State<AppState>,
     member: Member<CanView>,
+    Query(pending): Query<PendingQuery>,
 ) -> ApiResult<Json<LoanOverview>> {
-    let (debts, people, totals) = tokio::try_join!(
-        load_debts(&state.pool, member.space_id),
+    let load_debts_and_included_ids = async {
+        let mut snapshot = begin_snapshot(&state.pool).await?;
+        let debts = load_debts(&mut *snapshot, member.space_id).await?;
+        let included_ids = pending
+            .load_included_ids(&mut snapshot, member.space_id)
+            .await?;
+        snapshot.commit().await?;
+        Ok((debts, included_ids))
+    };
+    let ((debts, included_pending_ids), people, totals) = tokio::try_join!(
+        load_debts_and_included_ids,
         load_person_summaries(&state.pool, member.space_id),
         load_loan_totals(&state.pool, member.space_id),
     )?;
@@ -69,6 +84,7 @@ pub(super) async fn get_loans(
         open_pairs,
         settled_pairs,
         group_pairs,
+        included_pending_ids,
     }))
 }
 

@@ -4,6 +4,7 @@ import {i18n} from '../../i18n/i18n';
 import type {ListedEntry} from '../../store/queue/pendingEntries';
 import {formatRelativeDate, type CalendarDate} from '../../utils/dates';
 import {
+  describeDebtMovement,
   describeMovement,
   findEntryBadge,
   getEntryIcon,
@@ -12,6 +13,7 @@ import {
   getSignedCentavos,
   isVoided,
 } from '../../utils/entryTypes';
+import {isLoanEntry} from '../../utils/loanPairs';
 import {formatCentavos} from '../../utils/money';
 import {Amount} from '../atoms/Amount';
 import {Avatar} from '../atoms/Avatar';
@@ -55,7 +57,9 @@ export function EntryRow({
   const isSigned = signedCentavos !== undefined || entry.direction !== null;
   const subtitle = [
     entry.person?.name ?? (showsAuthor ? author.name : entry.counterparty),
-    describeMovement(entry),
+    isLoanEntry(entry) && !entry.person
+      ? describeDebtMovement(entry)
+      : describeMovement(entry),
     showsDate &&
       formatRelativeDate(entry.date, today).replaceAll(' ', NO_BREAK_SPACE),
   ]

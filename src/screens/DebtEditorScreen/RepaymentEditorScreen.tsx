@@ -73,6 +73,7 @@ export function RepaymentEditorScreen({
               />
             }
             title={describeDebt(debt, space)}
+            showsFullTitle
             trailing={<Amount centavos={debt.outstandingCentavos} />}
           />
         </ListCard>

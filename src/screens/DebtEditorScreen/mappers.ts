@@ -1,19 +1,13 @@
 import type {Account, PersonSummary, Space} from '../../api/generated';
 import type {Posting} from '../../hooks/usePosting';
 import {i18n} from '../../i18n/i18n';
-import type {ListedEntry} from '../../store/queue/pendingEntries';
-import {
-  getAccountDirection,
-  hasParties,
-  isLoanEntry,
-  type DebtPartyIds,
-} from '../../utils/loanPairs';
+import {getAccountDirection, type DebtPartyIds} from '../../utils/loanPairs';
 import {
   describeDebt,
   describeResult,
   type DebtParties,
 } from '../../utils/loanWording';
-import {formatCentavos, sumCentavos} from '../../utils/money';
+import {formatCentavos} from '../../utils/money';
 import {parseAmountOrZero} from '../../utils/parseAmount';
 import {
   movesAccount,
@@ -57,20 +51,6 @@ export function findParties(
     lender: findPerson(lenderPersonId),
     borrower: findPerson(borrowerPersonId),
   };
-}
-
-/** What the unsent loans and repayments add to a debt. */
-export function sumPendingChanges(
-  entries: ListedEntry[],
-  ids: DebtPartyIds,
-): number {
-  return sumCentavos(
-    entries
-      .filter(entry => isLoanEntry(entry) && hasParties(entry, ids))
-      .map(({type, amountCentavos}) =>
-        type === 'loan' ? amountCentavos : -amountCentavos,
-      ),
-  );
 }
 
 export interface ResultSource {

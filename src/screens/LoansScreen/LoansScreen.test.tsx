@@ -1,9 +1,16 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildPerson} from '../../../test/builders';
 import {buildPair, mockLoans} from '../../../test/loanBuilders';
-import {renderApp, type RenderedApp} from '../../../test/renderApp';
+import {
+  advanceTime,
+  openRoute,
+  renderApp,
+  type RenderedApp,
+} from '../../../test/renderApp';
 import {addSpace} from '../../../test/server/database';
+import {refuse} from '../../../test/server/endpoint';
+import {listRequests, mockEndpoint} from '../../../test/server/server';
 import type {Space} from '../../api/generated';
 
 const ben = buildPerson({name: 'Ben'});
@@ -74,4 +81,17 @@ test('a Viewer is not offered a new loan', async () => {
 
   expect(await screen.findByText('No loans yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'New loan'})).toBeNull();
+});
+
+test('the tab opens offline without an earlier visit', async () => {
+  mockLoans({openPairs: [buildPair(ben, {outstandingCentavos: 50_000})]});
+  const {setOnline} = await renderApp({space: addSpace()});
+  await waitFor(() => expect(listRequests('getLoans')).not.toEqual([]));
+  await advanceTime(1_000);
+  await setOnline(false);
+  mockEndpoint('getLoans', () => refuse(503, {code: 'service_unavailable'}));
+
+  await openRoute({name: 'Tabs', params: {screen: 'Loans'}});
+
+  expect(await screen.findByText('Ben')).toBeOnTheScreen();
 });

@@ -83,7 +83,6 @@ export function LoansScreen(): ReactElement {
                   key={entry.id}
                   entry={entry}
                   today={today}
-                  caption={(entry.borrower ?? entry.lender)?.name}
                   onPress={() => openEntry(entry)}
                 />
               ))}

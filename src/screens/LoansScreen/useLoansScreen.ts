@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {useGetLoansQuery, type LoanOverview} from '../../api/generated';
+import type {LoanOverview} from '../../api/generated';
 import type {QueryResult} from '../../components/organisms/QueryState';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
+import {useLoanOverview} from '../../hooks/useLoanOverview';
 import {usePendingEntries} from '../../hooks/usePendingEntries';
 import {useSpaces} from '../../hooks/useSpaces';
 import type {ListedEntry} from '../../store/queue/pendingEntries';
@@ -21,10 +22,10 @@ interface LoansScreenState {
 
 export function useLoansScreen(): LoansScreenState {
   const navigation = useNavigation();
-  const {space, spaceId, canAdd, today} = useCurrentSpace();
+  const {space, canAdd, today} = useCurrentSpace();
   const {spaces, selectSpace} = useSpaces();
   return {
-    query: useGetLoansQuery({spaceId}),
+    query: useLoanOverview(),
     pendingEntries: usePendingEntries().filter(isLoanEntry),
     buildViewModel: overview => mapOverview(overview, space, spaces, today),
     openPair: ({groupId, pairKey}) =>

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {buildPerson} from '../../../test/builders';
+import {buildAccount, buildPerson} from '../../../test/builders';
 import {buildLoanItem, buildPair, mockLoans} from '../../../test/loanBuilders';
 import {renderApp, type RenderedApp} from '../../../test/renderApp';
 import {addSpace, getPersonalSpace} from '../../../test/server/database';
@@ -45,7 +45,7 @@ async function openPage(
   pair: LoanPair = buildPair(ben, DEBT),
   space: Space = addSpace(),
 ): Promise<RenderedApp> {
-  mockLoans({}, [ben]);
+  mockLoans({openPairs: [pair]}, [ben]);
   mockEndpoint('getPersonLoans', () => ({
     pair,
     openLoans: [loan],
@@ -161,4 +161,32 @@ test('a Personal statement names the user and omits reversed entries', async () 
     'Feb 10, 2027: Loan of ₱3,000.00, School fees (₱3,000.00 left)',
     'Mar 15, 2027: Repayment of ₱1,000.00, Paid in cash (₱2,000.00 left)',
   ]);
+});
+
+test('an unsent repayment lowers the balance and the open loan', async () => {
+  const pair = buildPair(ben, DEBT);
+  const app = await openPage(pair, addSpace({accounts: [buildAccount()]}));
+  await app.setOnline(false);
+
+  await pressButtons(app, 'Record repayment');
+  await app.user.paste(await screen.findByLabelText('Amount'), '500');
+  await pressButtons(app, 'Save repayment');
+
+  expect(await screen.findByTestId('loan-balance')).toHaveTextContent(
+    '₱1,500.00',
+  );
+  expect(screen.getByRole('button', {name: /Overdue/})).toHaveTextContent(
+    /₱1,500.00of ₱3,000.00$/,
+  );
+});
+
+test('a borrower is told who records the repayments', async () => {
+  const debt = {...DEBT, canRecordRepayment: false, canActAsLender: false};
+  const liza = buildPerson({name: 'Liza'});
+
+  await openPage(buildPair(ben, debt, {}, liza), addSpace({role: 'add'}));
+
+  expect(
+    screen.getByText('Liza or a manager records repayments of this debt.'),
+  ).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import {PagedList} from '../../components/organisms/PagedList';
 import {StackScreen} from '../../components/templates/StackScreen';
 import type {RootScreenProps} from '../../navigation/rootStack';
 import {namePair} from '../../utils/loanWording';
-import {hasBothDirections} from './mappers';
+import {countHiddenLoans, hasBothDirections} from './mappers';
 import {BalanceCard} from './partials/BalanceCard';
 import {HistoryRow} from './partials/HistoryRow';
 import {LoanItemSheet} from './partials/LoanItemSheet';
@@ -21,7 +21,7 @@ export function PersonLoansScreen({
   route: {params},
 }: RootScreenProps<'PersonLoans'>): ReactElement {
   const {t} = useTranslation('loans');
-  const {query, pair, firstPage, history, openEditor} =
+  const {query, pair, firstPage, openLoans, history, refresh, openEditor} =
     usePersonLoansScreen(params);
   const shareStatement = useShareStatement();
   const [selectedItem, setSelectedItem] = useState<LoanItem | null>(null);
@@ -48,6 +48,7 @@ export function PersonLoansScreen({
       }>
       <PagedList
         query={query}
+        onRefresh={refresh}
         sections={
           history.length > 0
             ? [{key: 'history', title: t('person.history'), data: history}]
@@ -75,8 +76,8 @@ export function PersonLoansScreen({
                 onAddLoan={debt => openEditor('LoanEditor', debt)}
               />
               <OpenLoans
-                pair={pair}
-                loans={firstPage?.openLoans ?? []}
+                loans={openLoans}
+                hiddenCount={firstPage ? countHiddenLoans(firstPage) : 0}
                 onPressLoan={openItem}
               />
             </>

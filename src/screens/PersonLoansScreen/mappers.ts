@@ -1,8 +1,13 @@
-import type {LoanItem, LoanPair} from '../../api/generated';
+import type {LoanItem, LoanPair, PersonLoans} from '../../api/generated';
 import {i18n} from '../../i18n/i18n';
 import type {ListedEntry} from '../../store/queue/pendingEntries';
 import {formatRelativeDate, type CalendarDate} from '../../utils/dates';
-import {getPartyIds, hasParties, listDebts} from '../../utils/loanPairs';
+import {
+  getPartyIds,
+  hasParties,
+  listDebts,
+  listOpenDebts,
+} from '../../utils/loanPairs';
 import {describeDebt, type Viewpoint} from '../../utils/loanWording';
 import {formatCentavos} from '../../utils/money';
 
@@ -21,10 +26,49 @@ export function mapHeadline(pair: LoanPair, viewpoint: Viewpoint): Headline {
   const zeroLabel = i18n.t(
     `loans:person.${debt.outstandingCentavos > 0 ? 'even' : 'settled'}`,
   );
+  const debtLabel = describeDebt(debt, viewpoint);
+  const netLabel =
+    listOpenDebts(pair).length > 1
+      ? i18n.t('loans:person.overall', {debt: debtLabel})
+      : debtLabel;
   return {
-    label: pair.netCentavos === 0 ? zeroLabel : describeDebt(debt, viewpoint),
+    label: pair.netCentavos === 0 ? zeroLabel : netLabel,
     amountCentavos: Math.abs(pair.netCentavos),
   };
+}
+
+/** The page's open loans, less the repayments that `pair` counts and the page does not. */
+export function listOpenLoans(page: PersonLoans, pair: LoanPair): LoanItem[] {
+  return listOpenDebts(pair).flatMap(debt => {
+    const ids = getPartyIds(debt);
+    const savedDebt = listDebts(page.pair).find(saved =>
+      hasParties(saved, ids),
+    );
+    let unallocatedCentavos = Math.max(
+      0,
+      (savedDebt?.outstandingCentavos ?? 0) - debt.outstandingCentavos,
+    );
+    // The server lists a debt's loans in the order that repayments settle them.
+    return page.openLoans
+      .filter(({entry}) => hasParties(entry, ids))
+      .flatMap(loan => {
+        const paidCentavos = Math.min(
+          unallocatedCentavos,
+          loan.outstandingCentavos,
+        );
+        unallocatedCentavos -= paidCentavos;
+        const outstandingCentavos = loan.outstandingCentavos - paidCentavos;
+        return outstandingCentavos > 0 ? {...loan, outstandingCentavos} : [];
+      });
+  });
+}
+
+export function countHiddenLoans({pair, openLoans}: PersonLoans): number {
+  return (
+    pair.personDebt.openLoanCount +
+    pair.otherDebt.openLoanCount -
+    openLoans.length
+  );
 }
 
 /** Puts the pair's unsent entries first. They have no balance until the server has them. */

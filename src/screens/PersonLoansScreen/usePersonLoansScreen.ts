@@ -1,29 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 
-import {
-  useGetLoansQuery,
-  type LoanPair,
-  type PersonLoans,
-} from '../../api/generated';
+import type {LoanItem, LoanPair, PersonLoans} from '../../api/generated';
 import {usePersonLoanPagesInfiniteQuery} from '../../api/pagedApi';
 import type {PagedQuery} from '../../components/organisms/PagedList';
 import {useCurrentSpace} from '../../hooks/useCurrentSpace';
+import {useLoanOverview} from '../../hooks/useLoanOverview';
 import {usePendingEntries} from '../../hooks/usePendingEntries';
 import {
-  getPairKey,
+  findPair,
   getPartyIds,
   isLoanEntry,
+  listPairs,
   type Debt,
   type PairKey,
 } from '../../utils/loanPairs';
 import {toPartyFields} from '../DebtEditorScreen/debtForm';
-import {mergeHistory, type HistoryItem} from './mappers';
+import {listOpenLoans, mergeHistory, type HistoryItem} from './mappers';
 
 interface PersonLoansState {
   query: PagedQuery;
   firstPage: PersonLoans | undefined;
   pair: LoanPair | undefined;
+  openLoans: LoanItem[];
   history: HistoryItem[];
+  refresh: () => Promise<unknown>;
   openEditor: (route: 'LoanEditor' | 'RepaymentEditor', debt: Debt) => void;
 }
 
@@ -38,24 +38,23 @@ export function usePersonLoansScreen({
     personId,
     otherPersonId,
   });
-  const {currentData: overview} = useGetLoansQuery(
-    {spaceId},
-    {refetchOnMountOrArgChange: false},
-  );
+  const overviewQuery = useLoanOverview();
   const pendingEntries = usePendingEntries().filter(isLoanEntry);
   const pages = query.currentData?.pages ?? [];
-  // The overview's copy shows the balance at once, and offline without an earlier visit.
+  const firstPage = pages.at(0);
+  // Only the overview counts unsent entries, and it is cached without an earlier visit.
   const pair =
-    pages[0]?.pair ??
-    overview?.openPairs.find(candidate => {
-      const key = getPairKey(candidate);
-      return key.personId === personId && key.otherPersonId === otherPersonId;
-    });
+    findPair(listPairs(overviewQuery.currentData), {
+      lenderPersonId: otherPersonId ?? null,
+      borrowerPersonId: personId,
+    }) ?? firstPage?.pair;
 
   return {
     query,
     pair,
-    firstPage: pages[0],
+    firstPage,
+    openLoans: pair && firstPage ? listOpenLoans(firstPage, pair) : [],
+    refresh: () => Promise.all([query.refetch(), overviewQuery.refetch()]),
     history: pair
       ? mergeHistory(
           pair,

@@ -16,6 +16,7 @@ export function PairRow({row, onPress}: PairRowProps): ReactElement {
     <ListRow
       leading={<AvatarPair first={row.firstPerson} second={row.secondPerson} />}
       title={row.title}
+      showsFullTitle
       subtitle={row.subtitle}
       subtitleColor={row.isOverdue ? 'negative' : 'textMuted'}
       trailing={

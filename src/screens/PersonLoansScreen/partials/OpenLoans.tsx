@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {LoanItem, LoanPair} from '../../../api/generated';
+import type {LoanItem} from '../../../api/generated';
 import {Amount} from '../../../components/atoms/Amount';
 import {Text} from '../../../components/atoms/Text';
 import {ListCard} from '../../../components/molecules/ListCard';
@@ -13,14 +13,15 @@ import {formatCentavos} from '../../../utils/money';
 import {hasBothDirections} from '../mappers';
 
 interface OpenLoansProps {
-  pair: LoanPair;
   loans: LoanItem[];
+  /** The open loans beyond the server's limit for the list. */
+  hiddenCount: number;
   onPressLoan: (loan: LoanItem) => void;
 }
 
 export function OpenLoans({
-  pair,
   loans,
+  hiddenCount,
   onPressLoan,
 }: OpenLoansProps): ReactElement | null {
   const {t} = useTranslation('loans');
@@ -28,8 +29,6 @@ export function OpenLoans({
   if (loans.length === 0) {
     return null;
   }
-  const hiddenCount =
-    pair.personDebt.openLoanCount + pair.otherDebt.openLoanCount - loans.length;
   const namesDebt = hasBothDirections(loans);
   return (
     <>
@@ -47,7 +46,7 @@ export function OpenLoans({
               iconTone={isOverdue ? 'negative' : 'brand'}
               title={entry.note}
               subtitle={
-                namesDebt ? `${describeDebt(entry, space)} · ${label}` : label
+                namesDebt ? `${label} · ${describeDebt(entry, space)}` : label
               }
               subtitleColor={isOverdue ? 'negative' : 'textMuted'}
               trailing={

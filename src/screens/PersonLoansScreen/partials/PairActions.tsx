@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {LoanPair} from '../../../api/generated';
 import {Button} from '../../../components/atoms/Button';
 import {Row} from '../../../components/atoms/Row';
+import {Text} from '../../../components/atoms/Text';
 import {useCurrentSpace} from '../../../hooks/useCurrentSpace';
 import {listDebts, listOpenDebts, type Debt} from '../../../utils/loanPairs';
 import {OffsetButton} from './OffsetButton';
@@ -30,9 +31,17 @@ export function PairActions({
     space.personId,
   );
   const canLend = canManage || (canAdd && (!pair.otherPerson || isParty));
+  const blockedDebt = canAdd
+    ? listOpenDebts(pair).find(({canRecordRepayment}) => !canRecordRepayment)
+    : undefined;
   const moreLabel = t(debt.borrower ? 'person.lendMore' : 'person.borrowMore');
   return (
     <>
+      {blockedDebt?.lender ? (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('person.lenderRecords', {name: blockedDebt.lender.name})}
+        </Text>
+      ) : null}
       {pair.canOffset ? (
         <OffsetButton pair={pair} disabled={hasPendingEntries} />
       ) : null}
