@@ -1,13 +1,17 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildAccount, buildEntry} from '../../test/builders';
-import {advanceTime} from '../../test/HeadlessApp';
 import {
   buildEntryOperation,
   createServicesWithQueue,
   toQueued,
 } from '../../test/operationBuilders';
-import {openRoute, renderApp, type RenderedApp} from '../../test/renderApp';
+import {
+  advanceTime,
+  openRoute,
+  renderApp,
+  type RenderedApp,
+} from '../../test/renderApp';
 import {addSpace, getDefaultUser} from '../../test/server/database';
 import {dropConnection} from '../../test/server/endpoint';
 import {mockEndpoint} from '../../test/server/server';
