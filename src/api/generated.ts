@@ -530,6 +530,9 @@ const injectedRtkApi = api.injectEndpoints({
     getLoans: build.query<GetLoansApiResponse, GetLoansApiArg>({
       query: (queryArg) => ({
         url: `/spaces/${encodeURIComponent(String(queryArg.spaceId))}/loans`,
+        params: {
+          pendingIds: queryArg.pendingIds,
+        },
       }),
     }),
     createLoan: build.mutation<CreateLoanApiResponse, CreateLoanApiArg>({
@@ -1246,6 +1249,8 @@ export type CreateLoanOffsetApiArg = {
 export type GetLoansApiResponse = /** status 200 undefined */ LoanOverview;
 export type GetLoansApiArg = {
   spaceId: string;
+  /** Up to 100 comma-separated client ids of postings and accounts that the app has queued. */
+  pendingIds?: string;
 };
 export type CreateLoanApiResponse = /** status 200 undefined */ PostingResponse;
 export type CreateLoanApiArg = {
@@ -2498,6 +2503,8 @@ export type LoanTotals = {
 export type LoanOverview = {
   /** In a Personal space, the caller's open debts in their groups. Otherwise empty. */
   groupPairs: GroupLoanPair[];
+  /** Those of `pendingIds` that the pairs already count. */
+  includedPendingIds: string[];
   /** The pairs with an open loan, earliest due date first, then the largest balance. */
   openPairs: LoanPair[];
   /** The pairs that have a history and no open loan, by name. */
