@@ -9,6 +9,7 @@ mod bills;
 mod crash_recovery;
 mod cross_space;
 mod exports;
+mod group_limits;
 mod invite_emails;
 mod invites;
 mod join_requests;

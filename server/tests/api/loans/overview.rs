@@ -125,3 +125,15 @@ async fn personal_omits_a_group_that_removed_its_owner(pool: PgPool) {
 
     assert_eq!(overview["groupPairs"], json!([]));
 }
+
+#[sqlx::test]
+async fn the_overview_names_the_pending_ids_that_it_counts(pool: PgPool) {
+    let fixture = Fixture::new(pool).await;
+    let loan = build_debt(None, Some(fixture.ben.person_id), None, 50_000);
+    let saved_id = fixture.space.create_loan(&loan).await;
+
+    let path = format!("/loans?pendingIds={saved_id},{}", uuid::Uuid::new_v4());
+    let overview = fixture.space.get_json(&path).await;
+
+    assert_eq!(overview["includedPendingIds"], json!([saved_id]));
+}
