@@ -6,6 +6,7 @@ import {
   createGroup,
 } from '../dev/builders';
 import type {Inbox} from '../dev/Inbox';
+import {createLoan, createPerson} from '../dev/loanBuilders';
 import {createEmailAddress, expect, test} from './support/fixtures';
 import {tapButton} from './support/tapButton';
 
@@ -69,6 +70,46 @@ test('acceptance check 9: a Viewer sees no Add buttons', async ({
   await expect(page.getByRole('button', {name: 'Invite by email'})).toHaveCount(
     0,
   );
+});
+
+test('a Viewer reads bills, loans and entries with no control that changes them', async ({
+  page,
+  phone,
+  createUser,
+}) => {
+  const [tess, liza] = await Promise.all([createUser(), createUser('Liza')]);
+  const group = await createGroup(tess, 'Eatery');
+  await createEntry(tess, group, {
+    type: 'bill',
+    amountCentavos: 25_000,
+    note: 'Water',
+  });
+  await createLoan(tess, group, {
+    borrowerPersonId: await createPerson(tess, group, 'Ben'),
+    amountCentavos: 50_000,
+    note: 'Fare',
+  });
+  await addMember(tess, group, liza, 'view');
+  await phone.openApp(liza);
+  await page.getByRole('radio', {name: 'Eatery'}).click();
+  const writeButtons = page.getByRole('button', {
+    name: /^(New (?!group)|Add|Record|Edit|Reverse|Cancel|Lend|Clear)/,
+  });
+
+  await page.getByRole('tab', {name: 'Bills'}).click();
+  await expect(page.getByRole('button', {name: /^Water/})).toBeVisible();
+  await expect(writeButtons).toHaveCount(0);
+  await tapButton(page, 'Water');
+  await expect(page.getByText('Added by Tess')).toBeVisible();
+  await expect(writeButtons).toHaveCount(0);
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
+  await page.getByRole('tab', {name: 'Loans'}).click();
+  await expect(page.getByTestId('owed-to-space')).toHaveText('₱500.00');
+  await expect(writeButtons).toHaveCount(0);
+  await tapButton(page, 'Ben');
+  await tapButton(page, 'Fare');
+  await expect(page.getByText('See details')).toBeVisible();
+  await expect(writeButtons).toHaveCount(0);
 });
 
 test('acceptance check 12: deleting an account leaves a removed member in both groups', async ({
