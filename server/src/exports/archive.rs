@@ -16,7 +16,7 @@ use super::{
     format::format_decimal,
     tables::{TABLES, Table},
 };
-use crate::{membership::Membership, money::Centavos};
+use crate::{loans::load_debts, membership::Membership, money::Centavos};
 
 /// Without it Excel reads a CSV file in the system's legacy encoding.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
@@ -39,10 +39,11 @@ pub fn write_archive(
     let options = SimpleFileOptions::default()
         .compression_level(Some(1))
         .last_modified_time(modified_at);
+    let open_loans = block_on(load_open_loans(snapshot, membership.space_id))?;
     for table in TABLES {
         archive.start_file(table.file_name, options)?;
         archive.write_all(BYTE_ORDER_MARK.as_bytes())?;
-        write_table(snapshot, membership, table, &mut archive)?;
+        write_table(snapshot, membership, &open_loans, table, &mut archive)?;
     }
     let receipts = sqlx::query!(
         r#"SELECT file_name AS "file_name!", jpeg AS "jpeg!" FROM receipt_files WHERE space_id = $1"#,
@@ -58,15 +59,39 @@ pub fn write_archive(
     Ok(())
 }
 
+/// The columns of `open_loans`. Repayments are allocated in Rust, so no table holds these amounts.
+struct OpenLoanColumns {
+    entry_ids: Vec<Uuid>,
+    outstanding_centavos: Vec<i64>,
+}
+
+async fn load_open_loans(
+    snapshot: &mut PgConnection,
+    space_id: Uuid,
+) -> anyhow::Result<OpenLoanColumns> {
+    let (entry_ids, outstanding_centavos) = load_debts(snapshot, space_id)
+        .await?
+        .into_values()
+        .flat_map(|debt| debt.open_loans)
+        .map(|open_loan| (open_loan.loan.entry_id, open_loan.outstanding.0))
+        .unzip();
+    Ok(OpenLoanColumns {
+        entry_ids,
+        outstanding_centavos,
+    })
+}
+
 fn write_table(
     snapshot: &mut PgConnection,
     membership: &Membership,
+    open_loans: &OpenLoanColumns,
     table: &Table,
     output: &mut impl Write,
 ) -> anyhow::Result<()> {
     let sql = format!(
         "WITH caller AS NOT MATERIALIZED
-             (SELECT $1::uuid AS space_id, $2::uuid AS person_id, $3::boolean AS is_manager)
+             (SELECT $1::uuid AS space_id, $2::uuid AS person_id, $3::boolean AS is_manager),
+         open_loans (entry_id, outstanding_centavos) AS (SELECT * FROM unnest($4::uuid[], $5::bigint[]))
          {}",
         table.query
     );
@@ -80,6 +105,8 @@ fn write_table(
         .bind(membership.space_id)
         .bind(membership.person_id)
         .bind(membership.is_manager())
+        .bind(&open_loans.entry_ids)
+        .bind(&open_loans.outstanding_centavos)
         .fetch(snapshot);
     for row in iterate_blocking(rows) {
         let row = row?;

@@ -1,8 +1,9 @@
 //! The CSV files of Export all.
 
-/// `query` selects from `caller (space_id, person_id, is_manager)`, and its column names are the
-/// header. A `bigint` column holds hundredths (centavos, basis points) and is written with two
-/// decimals; an enum must be cast to `text`.
+/// `query` selects from `caller (space_id, person_id, is_manager)` and can join
+/// `open_loans (entry_id, outstanding_centavos)`. Its column names are the header. A `bigint`
+/// column holds hundredths (centavos, basis points) and is written with two decimals; an enum must
+/// be cast to `text`.
 pub struct Table {
     pub file_name: &'static str,
     pub query: &'static str,

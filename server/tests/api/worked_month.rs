@@ -4,7 +4,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use crate::support::{
-    files::{extract_pdf_pages, read_summary_cells},
+    files::{extract_pdf_pages, read_csv_column, read_summary_cells},
     select_fields,
     worked_month::create_worked_month,
 };
@@ -174,4 +174,21 @@ async fn the_workbook_has_the_same_figures(pool: PgPool) {
         .await;
 
     assert_statement_figures(&read_summary_cells(&workbook));
+}
+
+#[sqlx::test]
+async fn export_all_has_what_is_outstanding_on_each_loan(pool: PgPool) {
+    let group = create_worked_month(pool).await;
+
+    let archive = group.manager.download_file(&group.path("/export")).await;
+
+    let read_column = |name| read_csv_column(&archive, "loans_and_repayments.csv", name);
+    assert_eq!(
+        read_column("amount"),
+        ["400.00", "1500.00", "300.00", "1500.00", "150.00"]
+    );
+    assert_eq!(
+        read_column("outstanding"),
+        ["250.00", "0.00", "300.00", "", ""]
+    );
 }
