@@ -34,12 +34,13 @@ export async function createPayRule(
   return id;
 }
 
-/** Confirms a pay day with no deduction, dated on that day. */
+/** Confirms a pay day, dated on that day. */
 export async function confirmPayDay(
   manager: SignedInUser,
   space: Space,
   {payRuleId, payDate, grossCentavos}: DuePayDay,
   accountId: string,
+  deductionCentavos = 0,
 ): Promise<void> {
   await manager.api.confirmPayDay({
     spaceId: space.id,
@@ -49,7 +50,7 @@ export async function confirmPayDay(
       payDate,
       date: payDate,
       grossCentavos,
-      deductionCentavos: 0,
+      deductionCentavos,
       accountId,
       note: `Pay for ${dayjs(payDate).format('MMM D')}`,
     },

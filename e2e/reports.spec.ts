@@ -1,8 +1,14 @@
 import type {Page} from '@playwright/test';
 import {extractText} from 'unpdf';
-import {createAccount, createEntry} from '../dev/builders';
+import {
+  addMember,
+  createAccount,
+  createEntry,
+  createGroup,
+} from '../dev/builders';
 import {getDate, getMonthDate} from '../dev/dates';
 import type {SignedInUser} from '../dev/signUp';
+import {createWorkedMonth} from './support/createWorkedMonth';
 import {expect, test} from './support/fixtures';
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -52,6 +58,53 @@ test('acceptance check 11: the shared PDF has profit and opening and closing cas
   expect(text).toMatch(/Opening cash\s+₱1,000\.00/);
   expect(text).toMatch(/Closing cash\s+₱1,379\.50/);
   expect(text).toContain('Peña order');
+});
+
+test('a Viewer reads every figure of the worked month', async ({
+  page,
+  phone,
+  createUser,
+}) => {
+  const [tess, liza] = [await createUser('Tess'), await createUser('Liza')];
+  const eatery = await createGroup(tess);
+  await addMember(tess, eatery, liza, 'view');
+  await createWorkedMonth(tess, eatery);
+  await phone.openApp(liza);
+  await page.getByRole('radio', {name: eatery.name}).click();
+
+  await page.getByRole('tab', {name: 'Reports'}).click();
+
+  await expect(page.getByTestId('report-profit')).toHaveText('₱10,425.47');
+  await expect(page.getByTestId('report-expenses')).toHaveText('₱11,275.03');
+  await expect(page.getByTestId('profit-parts')).toContainText(
+    /Sales\+₱21,200.50Other income\+₱500.00Expenses−₱7,750.00Pay−₱3,525.03Profit₱10,425.47Pay settled.*−₱1,500.00Profit after pay settled₱8,925.47/,
+  );
+  await expect(page.getByTestId('report-spending')).toContainText(
+    /Stock₱6,000.00.*Pay₱3,525.03.*Utilities₱1,000.00.*Supplies₱750.00/,
+  );
+  await expect(page.getByTestId('report-outstanding')).toContainText(
+    /Unpaid bills₱3,000.00.*To collect₱500.00.*Loans to repay₱250.00/,
+  );
+  await page.getByRole('button', {name: /To collect/}).click();
+  await expect(
+    page.getByRole('tab', {name: 'Receivable', selected: true}),
+  ).toBeVisible();
+  await page.getByRole('tab', {name: 'Reports'}).click();
+  await page.getByTestId('report-closing-cash').click();
+  await expect(page.getByTestId('cash-changes')).toHaveText(
+    [
+      'Opening cash₱7,000.00',
+      'Profit+₱10,425.47',
+      'New accounts+₱10,000.00',
+      'Transfers with others+₱5,000.00',
+      'Covered by members+₱400.00',
+      'Card purchases less card payments−₱2,250.00',
+      'Loans and repayments−₱1,650.00',
+      'Corrections−₱120.00',
+      'Profit shared−₱6,000.00',
+      'Closing cash₱22,805.47',
+    ].join(''),
+  );
 });
 
 test('Export all shares a zip of the records', async ({

@@ -13,25 +13,25 @@ const ROWS = [
     field: 'billsCentavos',
     labelKey: 'bills',
     icon: 'receipt-text-outline',
-    tab: 'Bills',
+    tab: {screen: 'Bills', params: {type: 'bill'}},
   },
   {
     field: 'receivablesCentavos',
     labelKey: 'receivables',
     icon: 'cash-clock',
-    tab: 'Bills',
+    tab: {screen: 'Bills', params: {type: 'receivable'}},
   },
   {
     field: 'loansOwedToSpaceCentavos',
     labelKey: 'loansToCollect',
     icon: 'hand-coin-outline',
-    tab: 'Loans',
+    tab: {screen: 'Loans'},
   },
   {
     field: 'loansOwedBySpaceCentavos',
     labelKey: 'loansToRepay',
     icon: 'cash-refund',
-    tab: 'Loans',
+    tab: {screen: 'Loans'},
   },
 ] as const;
 
@@ -56,7 +56,7 @@ export function OutstandingCard({
             icon={icon}
             title={t(`outstanding.${labelKey}`)}
             trailing={<Amount centavos={outstanding[field]} />}
-            onPress={() => navigation.navigate('Tabs', {screen: tab})}
+            onPress={() => navigation.navigate('Tabs', tab)}
           />
         ))}
       </DividedList>
