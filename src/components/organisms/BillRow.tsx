@@ -37,9 +37,15 @@ export function BillRow({
       ? describeDueStatus(entry.dueDate, today)
       : undefined;
   const badge = entry.isPending || !isOpen ? findEntryBadge(entry) : undefined;
-  const hasDate = showsDate || !isOpen || (!dueStatus && !entry.counterparty);
+  const date = formatDate(entry.date, today);
+  const hasDate = showsDate || !isOpen;
   const subtitleParts = [
-    hasDate && formatDate(entry.date, today),
+    hasDate && date,
+    // A bare date on an unpaid bill would read as its due date.
+    !hasDate &&
+      !dueStatus &&
+      !entry.counterparty &&
+      t('customers.since', {date}),
     dueStatus?.label,
     !showsDate && entry.counterparty,
     isOpen && frequency && t(`frequencies.${frequency}`),
