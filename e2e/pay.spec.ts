@@ -138,3 +138,70 @@ test('a new rule’s pay day is confirmed, undone and confirmed again offline', 
   await pressButton(page, 'Back');
   await expect(page.getByTestId('cash-on-hand')).toHaveText('₱400.00');
 });
+
+test('a confirmation refused after a raise is corrected from Needs attention', async ({
+  page,
+  phone,
+  createUser,
+}) => {
+  const tess = await createUser('Tess');
+  const eatery = await createGroup(tess);
+  await createAccount(tess, eatery);
+  const terms = {
+    payType: 'fixed',
+    value: 60_000,
+    frequency: 'weekly',
+    startDate: getDate(),
+  } as const;
+  const payRuleId = await createPayRule(tess, eatery, eatery.personId, terms);
+  await phone.openApp(tess);
+  await page.getByRole('radio', {name: eatery.name}).click();
+  await pressButton(page, 'Pay day');
+  await expect(page.getByTestId('take-home-pay')).toHaveText('₱600.00');
+  await phone.goOffline();
+  await pressButton(page, 'Confirm pay');
+  await expect(page.getByText('Pending').filter({visible: true})).toBeVisible();
+  await pressButton(page, 'Back');
+  await tess.api.updatePayRule({
+    spaceId: eatery.id,
+    payRuleId,
+    updatePayRuleRequest: {version: 1, terms: {...terms, value: 70_000}},
+  });
+  await phone.goOnline();
+
+  await page.getByRole('button', {name: '1 entry needs attention'}).click();
+  await pressButton(page, 'Edit');
+  await expect(page.getByTestId('take-home-pay')).toHaveText('₱700.00');
+  await pressButton(page, 'Confirm pay');
+
+  await expect(page.getByText('Pay history')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Done');
+  await expect(page.getByTestId('cash-on-hand')).toHaveText('₱300.00');
+});
+
+test('a pay reminder opens the member’s own pay day and nobody else’s', async ({
+  page,
+  phone,
+  createUser,
+}) => {
+  const [tess, ana] = [await createUser('Tess'), await createUser('Ana')];
+  const eatery = await createGroup(tess);
+  const {personId} = await addMember(tess, eatery, ana, 'add');
+  for (const payeeId of [personId, eatery.personId]) {
+    await createPayRule(tess, eatery, payeeId, {frequency: 'weekly'});
+  }
+  await phone.openApp(ana);
+  await expect.poll(() => phone.listScheduledReminders()).not.toEqual([]);
+  const reminders = await phone.listScheduledReminders();
+  // A reminder names the payee unless that is its recipient.
+  expect(new Set(reminders.map(({body}) => body))).toEqual(
+    new Set(['Tess’s Eatery']),
+  );
+
+  await phone.startFromNotification(reminders[0]);
+
+  await expect(page.getByRole('heading', {name: /pay day$/})).toHaveText([
+    'Your pay day',
+  ]);
+});

@@ -82,7 +82,11 @@ export function PayRuleEditorScreen({
         <FormDateField
           control={control}
           name="startDate"
-          label={t('editor.startDate')}
+          label={t(
+            frequency.value === 'semimonthly'
+              ? 'editor.startDate'
+              : 'editor.firstPayDate',
+          )}
           today={today}
         />
       </ListCard>

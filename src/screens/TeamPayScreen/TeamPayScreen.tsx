@@ -14,19 +14,28 @@ import {OwnPayDayCard} from './partials/OwnPayDayCard';
 import {PayDayCard} from './partials/PayDayCard';
 import {PayRuleList} from './partials/PayRuleList';
 import {RecentPay} from './partials/RecentPay';
+import {useDoubleTapGuard} from './useDoubleTapGuard';
 
 function PayrollContent({payroll}: {payroll: Payroll}): ReactElement {
   const {t} = useTranslation('pay');
   const navigation = useNavigation();
   const {canManage} = useCurrentSpace();
   const addRule = (): void => navigation.navigate('PayRuleEditor', {});
-  const DueCard = canManage ? PayDayCard : OwnPayDayCard;
+  const acceptTap = useDoubleTapGuard();
   const audience = canManage ? 'manager' : 'member';
   return (
     <>
-      {payroll.duePayDays.map(payDay => (
-        <DueCard key={getPayDayKey(payDay)} payDay={payDay} />
-      ))}
+      {payroll.duePayDays.map(payDay =>
+        canManage ? (
+          <PayDayCard
+            key={getPayDayKey(payDay)}
+            payDay={payDay}
+            acceptTap={acceptTap}
+          />
+        ) : (
+          <OwnPayDayCard key={getPayDayKey(payDay)} payDay={payDay} />
+        ),
+      )}
       {payroll.rules.length > 0 ? (
         <PayRuleList
           rules={payroll.rules}

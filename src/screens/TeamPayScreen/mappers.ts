@@ -105,6 +105,7 @@ export function buildPayPosting(
         },
       },
     }),
+    editRoute: {name: 'TeamPay'},
     savedMessage: i18n.t('pay:card.confirmed', {name: person.name}),
   };
 }

@@ -13,11 +13,13 @@ import {useCurrentSpace} from '../../hooks/useCurrentSpace';
 import {useDefaultAccountId} from '../../hooks/useDefaultAccountId';
 import {useOperations} from '../../hooks/useOperations';
 import {usePosting, type PostingState} from '../../hooks/usePosting';
-import {isUnsent} from '../../store/queue/operations';
+import {useQueue} from '../../hooks/useQueue';
+import {useAppSelector} from '../../store/hooks';
+import {isRefused, isUnsent} from '../../store/queue/operations';
 import type {QueuedOperation} from '../../store/queue/types';
 import {formatCentavosForInput} from '../../utils/money';
 import {parseAmountOrZero} from '../../utils/parseAmount';
-import {formatPayPeriod} from '../../utils/payPeriods';
+import {formatPayPeriod, getPayDayKey} from '../../utils/payPeriods';
 import {
   buildPayPosting,
   createPayDaySchema,
@@ -26,6 +28,7 @@ import {
   type PayDayFormOutput,
   type PayDayFormValues,
 } from './mappers';
+import type {AcceptTap} from './useDoubleTapGuard';
 
 export type PayDayForm = UseFormReturn<
   PayDayFormValues,
@@ -45,7 +48,10 @@ export interface PayDayCardModel {
   isSkipping: boolean;
 }
 
-export function usePayDayCard(payDay: DuePayDay): PayDayCardModel {
+export function usePayDayCard(
+  payDay: DuePayDay,
+  acceptTap: AcceptTap,
+): PayDayCardModel {
   const {t} = useTranslation('pay');
   const {spaceId, today} = useCurrentSpace();
   const {isFetching} = useGetPayrollQuery(
@@ -55,6 +61,10 @@ export function usePayDayCard(payDay: DuePayDay): PayDayCardModel {
   // A pay day that is still listed after the refetch was reversed since its confirmation.
   const operations = useOperations(spaceId).filter(
     operation => isFetching || isUnsent(operation),
+  );
+  const {discard} = useQueue();
+  const refusedId = useAppSelector(
+    state => findConfirmation(state.queue.filter(isRefused), payDay)?.id,
   );
   const sendConfirmed = useConfirmedRequest();
   const [requestSkip, {isLoading: isSkipping}] = useSkipPayDayMutation();
@@ -75,7 +85,23 @@ export function usePayDayCard(payDay: DuePayDay): PayDayCardModel {
     isDirty: false,
     onMoveFunds: ({toAccountId}) =>
       form.setValue('accountId', toAccountId, {shouldDirty: true}),
-    onSaved: () => posting.startNext(),
+    onSaved: () => {
+      discardRefusedConfirmation();
+      posting.startNext();
+    },
+  });
+
+  /** The card outlives each posting id, so closing the pay day removes its item in Needs attention. */
+  function discardRefusedConfirmation(): void {
+    if (refusedId) {
+      discard(refusedId);
+    }
+  }
+
+  const confirmPay = form.handleSubmit(async values => {
+    if (acceptTap(getPayDayKey(payDay))) {
+      await posting.submit(buildPayPosting(spaceId, payDay, values));
+    }
   });
 
   async function skipPayDay(): Promise<void> {
@@ -92,6 +118,7 @@ export function usePayDayCard(payDay: DuePayDay): PayDayCardModel {
       () => requestSkip({spaceId, payRuleId, payDayRequest: {payDate}}),
     );
     if (isSkipped) {
+      discardRefusedConfirmation();
       showSnackbar({message: t('skip.done')});
     }
   }
@@ -106,9 +133,7 @@ export function usePayDayCard(payDay: DuePayDay): PayDayCardModel {
     confirmation: posting.isSubmitting
       ? undefined
       : findConfirmation(operations, payDay),
-    confirmPay: form.handleSubmit(values =>
-      posting.submit(buildPayPosting(spaceId, payDay, values)),
-    ),
+    confirmPay,
     skipPayDay,
     isSkipping,
   };

@@ -53,7 +53,7 @@ export interface OperationPreview {
   receipt?: {entryId: string; entryNote: string};
 }
 
-/** The screen that Edit opens in Needs attention. It must submit the same `id` again. */
+/** The screen that Edit opens in Needs attention. Its save reuses `id`, or discards this operation. */
 export interface EditRoute {
   name: string;
   params?: object;

@@ -13,6 +13,7 @@ import {Banner} from '../../../components/molecules/Banner';
 import {PostingSheets} from '../../../components/organisms/PostingSheets';
 import {formatCentavos} from '../../../utils/money';
 import {getMaxDeduction} from '../mappers';
+import type {AcceptTap} from '../useDoubleTapGuard';
 import {usePayDayCard, type PayDayCardModel} from '../usePayDayCard';
 import {DeductionField} from './DeductionField';
 import {LaterPayDates} from './LaterPayDates';
@@ -87,9 +88,12 @@ function PayDayForm({
 }
 
 /** A due pay day that a manager confirms or skips. */
-export function PayDayCard({payDay}: PayDayProps): ReactElement {
+export function PayDayCard({
+  payDay,
+  acceptTap,
+}: PayDayProps & {acceptTap: AcceptTap}): ReactElement {
   const {t} = useTranslation(['pay', 'common']);
-  const model = usePayDayCard(payDay);
+  const model = usePayDayCard(payDay, acceptTap);
   const title = t('card.title', {name: payDay.person.name});
   if (model.confirmation) {
     const isSent = model.confirmation.status === 'acknowledged';
