@@ -8,7 +8,7 @@ import {
 } from '../dev/builders';
 import {getDate} from '../dev/dates';
 import {expect, test} from './support/fixtures';
-import {tapButton} from './support/tapButton';
+import {pressLastButton} from './support/buttons';
 
 async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', {name}).click();
@@ -20,18 +20,18 @@ async function addBill(
   note: string,
 ): Promise<void> {
   await openTab(page, 'Bills');
-  await tapButton(page, 'New bill');
+  await pressLastButton(page, 'New bill');
   await page.getByRole('textbox', {name: 'Amount'}).fill(amount);
   await page.getByRole('textbox', {name: 'Note'}).fill(note);
 }
 
 /** Pays everything unless `amount` is given. */
 async function recordPayment(page: Page, amount?: string): Promise<void> {
-  await tapButton(page, 'Record payment');
+  await pressLastButton(page, 'Record payment');
   if (amount) {
     await page.getByRole('textbox', {name: 'Amount'}).fill(amount);
   }
-  await tapButton(page, 'Save payment');
+  await pressLastButton(page, 'Save payment');
   await expect(page.getByRole('textbox', {name: 'Amount'})).toBeHidden();
 }
 
@@ -51,15 +51,15 @@ test('an overdue bill is opened from Home, partly paid, and its remainder cancel
   });
   await phone.openApp(tess);
 
-  await tapButton(page, 'Due or overdue: 1 bill');
+  await pressLastButton(page, 'Due or overdue: 1 bill');
   await recordPayment(page, '600');
   await expect(page.getByRole('tab', {name: 'Payable · ₱300'})).toBeVisible();
-  await tapButton(page, '3 days late');
+  await pressLastButton(page, '3 days late');
   await expect(page.getByRole('heading', {name: 'Payments'})).toBeVisible();
-  await tapButton(page, 'Cancel bill');
-  await tapButton(page, 'Yes, cancel it');
+  await pressLastButton(page, 'Cancel bill');
+  await pressLastButton(page, 'Yes, cancel it');
   await expect(page.getByTestId('unpaid-amount')).toBeHidden();
-  await tapButton(page, 'Back');
+  await pressLastButton(page, 'Back');
 
   await expect(page.getByText('Nothing to pay')).toBeVisible();
   await openTab(page, 'Home');
@@ -80,8 +80,8 @@ test('a bill is created and paid offline, and both reach the server once', async
   await phone.goOffline();
 
   await addBill(page, '500', 'Water');
-  await tapButton(page, 'Save bill');
-  await tapButton(page, 'Water');
+  await pressLastButton(page, 'Save bill');
+  await pressLastButton(page, 'Water');
   await recordPayment(page, '200');
   await expect(page.getByTestId('unpaid-amount')).toHaveText('₱300.00');
   await phone.restartApp();
@@ -129,7 +129,7 @@ test('of two phones that pay one bill in full offline, the second needs attentio
   await expect(page.getByText('Pending', {exact: true})).toHaveCount(0);
   await anaPhone.goOnline();
 
-  await tapButton(anaPhone.page, '1 entry needs attention');
+  await pressLastButton(anaPhone.page, '1 entry needs attention');
   await expect(
     anaPhone.page.getByText('This has already been paid in full.'),
   ).toBeVisible();
@@ -149,7 +149,7 @@ test('a customer pays ₱100 of ₱45, ₱80 and ₱120, and is reminded of the 
   await phone.openApp(tess);
   await openTab(page, 'Bills');
   await openTab(page, 'Receivable');
-  await tapButton(page, 'Since');
+  await pressLastButton(page, 'Since');
   await expect(page.getByTestId('customer-balance')).toHaveText('₱245.00');
 
   await recordPayment(page, '100');
@@ -171,20 +171,20 @@ test('a bill is set to repeat, then changed and stopped', async ({
   const tess = await createUser('Tess');
   await phone.openApp(tess);
   await addBill(page, '7000', 'Rent');
-  await tapButton(page, 'Does not repeat');
+  await pressLastButton(page, 'Does not repeat');
   await page.getByRole('radio', {name: 'Every month'}).click();
-  await tapButton(page, 'Save bill');
+  await pressLastButton(page, 'Save bill');
   await expect(page.getByText('Due today · Every month')).toBeVisible();
 
-  await tapButton(page, 'Repeating');
-  await tapButton(page, 'Next');
+  await pressLastButton(page, 'Repeating');
+  await pressLastButton(page, 'Next');
   await page.getByRole('textbox', {name: 'Amount'}).fill('7500');
-  await tapButton(page, 'Save');
-  await tapButton(page, '7,500');
-  await tapButton(page, 'Stop repeating');
+  await pressLastButton(page, 'Save');
+  await pressLastButton(page, '7,500');
+  await pressLastButton(page, 'Stop repeating');
   await page.getByRole('button', {name: 'Stop', exact: true}).click();
 
   await expect(page.getByText('Nothing repeats yet')).toBeVisible();
-  await tapButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await expect(page.getByRole('tab', {name: 'Payable · ₱7,000'})).toBeVisible();
 });

@@ -2,11 +2,8 @@ import type {Locator, Page} from '@playwright/test';
 import {createAccount, createEntry} from '../dev/builders';
 import {getDate} from '../dev/dates';
 import type {SignedInUser} from '../dev/signUp';
+import {getButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', {name, exact: true});
-}
 
 function getField(page: Page, name: string): Locator {
   return page.getByRole('textbox', {name, exact: true});

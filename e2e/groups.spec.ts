@@ -8,12 +8,12 @@ import {
 import type {Inbox} from '../dev/Inbox';
 import {createLoan, createPerson} from '../dev/loanBuilders';
 import {createEmailAddress, expect, test} from './support/fixtures';
-import {tapButton} from './support/tapButton';
+import {pressLastButton} from './support/buttons';
 
 const INVITE_LINK_PATTERN = /http\S+\/join\/[\w-]+/;
 
 async function openMenuItem(page: Page, name: string): Promise<void> {
-  await tapButton(page, 'Menu');
+  await pressLastButton(page, 'Menu');
   await page.getByRole('dialog').getByRole('button', {name}).click();
 }
 
@@ -28,10 +28,10 @@ async function signUpInApp(
   email: string,
 ): Promise<void> {
   await page.getByRole('textbox', {name: 'Email'}).fill(email);
-  await tapButton(page, 'Send me a code');
+  await pressLastButton(page, 'Send me a code');
   await page.getByLabel('6-digit code').fill(await inbox.takeSignInCode(email));
   await page.getByLabel('Nickname').fill('Bea');
-  await tapButton(page, 'Continue');
+  await pressLastButton(page, 'Continue');
 }
 
 test('acceptance check 9: a Viewer sees no Add buttons', async ({
@@ -63,7 +63,7 @@ test('acceptance check 9: a Viewer sees no Add buttons', async ({
   await expect(page.getByRole('heading', {name: 'Accounts'})).toBeVisible();
   await expect(page.getByRole('button', {name: /Cash.*1,250/})).toBeVisible();
   await expect(addButtons).toHaveCount(0);
-  await tapButton(page, 'Back');
+  await pressLastButton(page, 'Back');
   await openMenuItem(page, 'Members');
   await expect(page.getByText('Liza (you)')).toBeVisible();
   await expect(addButtons).toHaveCount(0);
@@ -99,15 +99,15 @@ test('a Viewer reads bills, loans and entries with no control that changes them'
   await page.getByRole('tab', {name: 'Bills'}).click();
   await expect(page.getByRole('button', {name: /^Water/})).toBeVisible();
   await expect(writeButtons).toHaveCount(0);
-  await tapButton(page, 'Water');
+  await pressLastButton(page, 'Water');
   await expect(page.getByText('Added by Tess')).toBeVisible();
   await expect(writeButtons).toHaveCount(0);
   await page.getByRole('button', {name: 'Back', exact: true}).click();
   await page.getByRole('tab', {name: 'Loans'}).click();
   await expect(page.getByTestId('owed-to-space')).toHaveText('₱500.00');
   await expect(writeButtons).toHaveCount(0);
-  await tapButton(page, 'Ben');
-  await tapButton(page, 'Fare');
+  await pressLastButton(page, 'Ben');
+  await pressLastButton(page, 'Fare');
   await expect(page.getByText('See details')).toBeVisible();
   await expect(writeButtons).toHaveCount(0);
 });
@@ -135,11 +135,11 @@ test('acceptance check 12: deleting an account leaves a removed member in both g
   await phone.openApp(ana);
 
   await openMenuItem(page, 'Profile');
-  await tapButton(page, 'Delete account');
-  await tapButton(page, 'Next manager of Family');
+  await pressLastButton(page, 'Delete account');
+  await pressLastButton(page, 'Next manager of Family');
   await page.getByRole('radio', {name: 'Tess'}).click();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await tapButton(page, 'Delete my account');
+  await pressLastButton(page, 'Delete my account');
 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
   await signUpInApp(page, inbox, ana.email);
@@ -156,7 +156,7 @@ test('acceptance check 12: deleting an account leaves a removed member in both g
         .getByRole('button', {name: 'Removed member 1'})
         .filter({hasText: / to /}),
     ).toBeVisible();
-    await tapButton(tessPage, 'Back');
+    await pressLastButton(tessPage, 'Back');
   }
   await expect(tessPage.getByTestId('cash-on-hand')).toContainText('₱1,250.00');
 });
@@ -170,14 +170,14 @@ test('an email invite survives sign-in, a restart and profile setup', async ({
 }) => {
   const email = createEmailAddress();
   const {page: tessPage} = await openAnotherPhone(await createUser());
-  await tapButton(tessPage, 'New group');
+  await pressLastButton(tessPage, 'New group');
   await tessPage.getByLabel('Group name').fill('Eatery');
-  await tapButton(tessPage, 'Create group');
-  await tapButton(tessPage, 'Invite someone');
-  await tapButton(tessPage, 'Invite by email');
+  await pressLastButton(tessPage, 'Create group');
+  await pressLastButton(tessPage, 'Invite someone');
+  await pressLastButton(tessPage, 'Invite by email');
   await tessPage.getByLabel('Email address').fill(email);
   await tessPage.getByRole('radio', {name: 'Also records sales'}).click();
-  await tapButton(tessPage, 'Send invite');
+  await pressLastButton(tessPage, 'Send invite');
   await expect(tessPage.getByText('Pending invitations')).toBeVisible();
 
   const {text} = await inbox.waitForEmail(email, INVITE_LINK_PATTERN);
@@ -193,7 +193,7 @@ test('an email invite survives sign-in, a restart and profile setup', async ({
   await phone.restartApp();
   await signUpInApp(page, inbox, email);
   await expect(page.getByText('Tess invited you to join')).toBeVisible();
-  await tapButton(page, 'Join group');
+  await pressLastButton(page, 'Join group');
 
   await expect(page.getByRole('radio', {name: 'Eatery'})).toBeChecked();
   await openMenuItem(page, 'Members');
@@ -212,22 +212,22 @@ test('a scanned code creates a request that a manager approves', async ({
   await createAccount(tess, await createGroup(tess, 'Eatery'));
   const tessPhone = await openAnotherPhone(tess);
   await openMembers(tessPhone.page, 'Eatery');
-  await tapButton(tessPhone.page, 'Show QR code');
-  await tapButton(tessPhone.page, 'Create QR code');
+  await pressLastButton(tessPhone.page, 'Show QR code');
+  await pressLastButton(tessPhone.page, 'Create QR code');
   const {content} = await tessPhone.shareWith(
     tessPhone.page.getByRole('button', {name: 'Share link'}),
   );
-  await tapButton(tessPhone.page, 'Close');
+  await pressLastButton(tessPhone.page, 'Close');
 
   await phone.openApp(rico);
-  await tapButton(page, 'Join');
+  await pressLastButton(page, 'Join');
   await phone.scanQrCode(content.toString().match(INVITE_LINK_PATTERN)![0]);
-  await tapButton(page, 'Ask to join');
+  await pressLastButton(page, 'Ask to join');
   await expect(page.getByText('Waiting for approval')).toBeVisible();
-  await tapButton(tessPhone.page, 'Approve Rico');
-  await tapButton(tessPhone.page, 'Add to group');
+  await pressLastButton(tessPhone.page, 'Approve Rico');
+  await pressLastButton(tessPhone.page, 'Add to group');
 
   await expect(tessPhone.page.getByText('2 members')).toBeVisible();
-  await tapButton(page, 'Open group');
+  await pressLastButton(page, 'Open group');
   await expect(page.getByTestId('cash-on-hand')).toContainText('₱1,000.00');
 });

@@ -2,11 +2,8 @@ import type {Page} from '@playwright/test';
 import {addMember, createAccount, createGroup} from '../dev/builders';
 import {getDate} from '../dev/dates';
 import {createLoan, createPerson} from '../dev/loanBuilders';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).click();
-}
 
 async function openTab(page: Page, name: 'Home' | 'Loans'): Promise<void> {
   await page.getByRole('tab', {name}).click();

@@ -8,11 +8,8 @@ import {
 import {getDate, getMonthDate} from '../dev/dates';
 import {createLoan} from '../dev/loanBuilders';
 import {createPayRule} from '../dev/payBuilders';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 async function openFromMenu(
   page: Page,

@@ -1,13 +1,10 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {createAccount} from '../dev/builders';
 import type {SignedInUser} from '../dev/signUp';
+import {getButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/Phone';
 import {MISNAMED_FILE, PDF_FILE, RECEIPT_FILES} from './support/receiptFiles';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', {name, exact: true});
-}
 
 async function attachFile(phone: Phone, file: typeof PDF_FILE): Promise<void> {
   await getButton(phone.page, /Add a receipt photo/).click();

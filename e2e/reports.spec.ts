@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {extractText} from 'unpdf';
 import {
   addMember,
@@ -9,11 +8,8 @@ import {
 import {getDate, getMonthDate} from '../dev/dates';
 import type {SignedInUser} from '../dev/signUp';
 import {createWorkedMonth} from './support/createWorkedMonth';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 /** Opens Cash with ₱1,000 last month, then sells ₱500 and spends ₱120.50 today. */
 async function recordMonth(user: SignedInUser): Promise<void> {

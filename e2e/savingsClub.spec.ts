@@ -3,11 +3,8 @@ import {createAccount, createGroup} from '../dev/builders';
 import {createClub} from '../dev/clubBuilders';
 import {getDate} from '../dev/dates';
 import {createPerson} from '../dev/loanBuilders';
+import {pressButton} from './support/buttons';
 import {expect, test} from './support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 async function recordContribution(
   page: Page,

@@ -1,11 +1,7 @@
-import type {Page} from '@playwright/test';
 import {createAccount, createEntry} from '../../dev/builders';
 import {MAX_AMOUNT_CENTAVOS} from '../../src/utils/money';
+import {pressButton} from '../support/buttons';
 import {expect, test} from '../support/screenshotFixtures';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 test.describe('with demo data', () => {
   test.beforeEach(async ({page, phone, demo, t}) => {

@@ -4,7 +4,7 @@ import {createAccount, createEntry} from '../../dev/builders';
 import {getDate} from '../../dev/dates';
 import {createGate} from '../../test/createGate';
 import {expect, test} from '../support/screenshotFixtures';
-import {tapButton} from '../support/tapButton';
+import {pressLastButton} from '../support/buttons';
 
 async function openBills(page: Page, t: TFunction): Promise<void> {
   await page
@@ -29,24 +29,27 @@ test('bills, a payment and cancelling', async ({
   const dueRow = t('bills:home.dueNow', {items: ''});
   await expect(page.getByText(dueRow)).toBeVisible();
   await capture('bills-home-due');
-  await tapButton(page, dueRow);
+  await pressLastButton(page, dueRow);
   await capture('bills-home-due-sheet');
-  await tapButton(page, t('bills:home.bills', {count: 1}));
+  await pressLastButton(page, t('bills:home.bills', {count: 1}));
   await expect(page.getByText(t('bills:sections.upcoming'))).toBeVisible();
   await capture('bills-payable');
 
-  await tapButton(page, `Rice supplier ${t('bills:due.late', {count: 3})}`);
+  await pressLastButton(
+    page,
+    `Rice supplier ${t('bills:due.late', {count: 3})}`,
+  );
   await expect(page.getByText(t('bills:payments'))).toBeVisible();
   await capture('bills-detail');
-  await tapButton(page, t('bills:types.bill.cancel'));
+  await pressLastButton(page, t('bills:types.bill.cancel'));
   await capture('bills-cancel');
-  await tapButton(page, t('bills:cancel.keep'));
-  await tapButton(page, t('bills:payment.record'));
+  await pressLastButton(page, t('bills:cancel.keep'));
+  await pressLastButton(page, t('bills:payment.record'));
   const amountField = page.getByRole('textbox', {name: t('posting:amount')});
   await amountField.fill('1000');
   await capture('bills-payment');
   await amountField.fill('3500');
-  await tapButton(page, t('bills:payment.save'));
+  await pressLastButton(page, t('bills:payment.save'));
   await capture('bills-payment-invalid');
 });
 
@@ -60,26 +63,26 @@ test('store credit, closed and repeating bills', async ({
   await phone.openApp(demo.users.tess);
   await page.getByRole('radio', {name: demo.eatery.name}).click();
   await openBills(page, t);
-  await tapButton(page, t('bills:closed.title'));
+  await pressLastButton(page, t('bills:closed.title'));
   await expect(page.getByText('Returned egg trays').last()).toBeVisible();
   await capture('bills-closed');
-  await tapButton(page, t('common:back'));
+  await pressLastButton(page, t('common:back'));
   await openReceivables(page, t);
   await capture('bills-receivable');
-  await tapButton(page, t('bills:customers.seeAll'));
+  await pressLastButton(page, t('bills:customers.seeAll'));
   await capture('bills-customers');
-  await tapButton(page, 'Aling Nena');
+  await pressLastButton(page, 'Aling Nena');
   await expect(page.getByTestId('customer-balance')).toBeVisible();
   await capture('bills-customer');
-  await tapButton(page, t('common:back'));
-  await tapButton(page, t('common:back'));
+  await pressLastButton(page, t('common:back'));
+  await pressLastButton(page, t('common:back'));
 
-  await tapButton(page, t('bills:repeating.title'));
+  await pressLastButton(page, t('bills:repeating.title'));
   await expect(page.getByText(t('bills:repeating.hint'))).toBeVisible();
   await capture('bills-repeating');
-  await tapButton(page, 'Stall rent');
+  await pressLastButton(page, 'Stall rent');
   await capture('bills-repeating-editor');
-  await tapButton(page, t('bills:frequencies.monthly'));
+  await pressLastButton(page, t('bills:frequencies.monthly'));
   await capture('bills-frequency');
 });
 
@@ -96,10 +99,10 @@ test('no bills, then the longest values offline', async ({
   await openBills(page, t);
   await expect(page.getByText(t('bills:types.bill.emptyTitle'))).toBeVisible();
   await capture('bills-empty');
-  await tapButton(page, t('bills:repeating.title'));
+  await pressLastButton(page, t('bills:repeating.title'));
   await expect(page.getByText(t('bills:repeating.emptyTitle'))).toBeVisible();
   await capture('bills-repeating-empty');
-  await tapButton(page, t('bills:repeating.add'));
+  await pressLastButton(page, t('bills:repeating.add'));
   await capture('bills-entry-editor');
 
   await createEntry(tess, tess.personalSpace, {
@@ -116,9 +119,9 @@ test('no bills, then the longest values offline', async ({
     page.getByText(t('bills:sections.overdue'), {exact: true}),
   ).toBeVisible();
   await phone.goOffline();
-  await tapButton(page, t('bills:payment.recordFor', {note: ''}));
+  await pressLastButton(page, t('bills:payment.recordFor', {note: ''}));
   await page.getByRole('textbox', {name: t('posting:amount')}).fill('500');
-  await tapButton(page, t('bills:payment.save'));
+  await pressLastButton(page, t('bills:payment.save'));
   await expect(page.getByLabel(t('common:undo'), {exact: true})).toBeVisible();
   await capture('bills-offline');
 });

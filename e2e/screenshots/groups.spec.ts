@@ -2,23 +2,23 @@ import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import {createGroup, getInviteToken} from '../../dev/builders';
 import {expect, test} from '../support/screenshotFixtures';
-import {tapButton} from '../support/tapButton';
+import {pressLastButton} from '../support/buttons';
 
 async function openMenuItem(
   page: Page,
   t: TFunction,
   item: 'members' | 'profile',
 ): Promise<void> {
-  await tapButton(page, t('navigation:menu.title'));
-  await tapButton(page, t(`navigation:menu.${item}`));
+  await pressLastButton(page, t('navigation:menu.title'));
+  await pressLastButton(page, t(`navigation:menu.${item}`));
 }
 
 test('members', async ({page, phone, demo, t, capture}) => {
   async function captureSheet(buttonName: string, name: string): Promise<void> {
-    await tapButton(page, buttonName);
+    await pressLastButton(page, buttonName);
     await expect(page.getByRole('dialog')).toBeVisible();
     await capture(name);
-    await tapButton(page, t('common:close'));
+    await pressLastButton(page, t('common:close'));
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 
@@ -37,11 +37,11 @@ test('members', async ({page, phone, demo, t, capture}) => {
   await page.getByText(t('groups:members.leave')).scrollIntoViewIfNeeded();
   await capture('members-end');
 
-  await tapButton(page, t('groups:activity.title'));
+  await pressLastButton(page, t('groups:activity.title'));
   await expect(page.getByText(/Role: Manage/)).toBeAttached();
   await capture('activity');
-  await tapButton(page, t('common:back'));
-  await tapButton(page, t('groups:settings.title'));
+  await pressLastButton(page, t('common:back'));
+  await pressLastButton(page, t('groups:settings.title'));
   await capture('group-settings');
 });
 
@@ -55,15 +55,15 @@ test('members as a Viewer', async ({page, phone, demo, t, capture}) => {
 
 test('a new group', async ({page, phone, createUser, t, capture}) => {
   await phone.openApp(await createUser());
-  await tapButton(page, t('navigation:spaces.newGroup'));
+  await pressLastButton(page, t('navigation:spaces.newGroup'));
   await page.getByLabel(t('groups:fields.name')).fill('Tindahan ni Tess');
   await capture('new-group');
-  await tapButton(page, t('groups:newGroup.submit'));
+  await pressLastButton(page, t('groups:newGroup.submit'));
   await page
     .getByText(t('groups:checklist.inviteHint'))
     .scrollIntoViewIfNeeded();
   await capture('group-checklist');
-  await tapButton(page, t('groups:checklist.invite'));
+  await pressLastButton(page, t('groups:checklist.invite'));
   await expect(page.getByText(t('groups:invites.cardMessage'))).toBeVisible();
   await capture('members-new-group');
   await phone.goOffline();
@@ -81,17 +81,17 @@ test('joining', async ({page, phone, createUser, t, capture}) => {
   await capture('invite-page');
 
   await phone.openApp(await createUser('Rico'));
-  await tapButton(page, t('navigation:spaces.join'));
+  await pressLastButton(page, t('navigation:spaces.join'));
   await capture('join');
   await phone.scanQrCode(invite.link!);
   await expect(page.getByText(t('groups:invite.privacy'))).toBeAttached();
   await capture('join-confirmation');
-  await tapButton(page, t('groups:invite.ask'));
+  await pressLastButton(page, t('groups:invite.ask'));
   await expect(page.getByText(t('groups:request.pendingTitle'))).toBeVisible();
   await capture('join-waiting');
 
   await phone.denyCameraPermission();
-  await tapButton(page, t('common:done'));
+  await pressLastButton(page, t('common:done'));
   await page
     .getByRole('button', {name: t('navigation:spaces.join'), exact: true})
     .click();
@@ -106,11 +106,11 @@ test('joining', async ({page, phone, createUser, t, capture}) => {
 test('account deletion', async ({page, phone, demo, t, capture}) => {
   await phone.openApp(demo.users.tess);
   await openMenuItem(page, t, 'profile');
-  await tapButton(page, t('groups:deletion.title'));
+  await pressLastButton(page, t('groups:deletion.title'));
   await expect(
     page.getByLabel(t('groups:deletion.confirmation')),
   ).toBeAttached();
   await capture('delete-account');
-  await tapButton(page, t('groups:deletion.submit'));
+  await pressLastButton(page, t('groups:deletion.submit'));
   await capture('delete-account-invalid');
 });

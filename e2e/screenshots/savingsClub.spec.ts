@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {createGroup} from '../../dev/builders';
 import {
   createClub,
@@ -7,11 +6,8 @@ import {
 } from '../../dev/clubBuilders';
 import {CLUB_NAME} from '../../dev/demo/savingsClub';
 import {createPerson} from '../../dev/loanBuilders';
+import {pressLastButton} from '../support/buttons';
 import {expect, test} from '../support/screenshotFixtures';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', {name}).last().click();
-}
 
 test('a cycle in its third round', async ({page, phone, demo, t, capture}) => {
   await phone.openApp(demo.users.tess);
@@ -23,14 +19,14 @@ test('a cycle in its third round', async ({page, phone, demo, t, capture}) => {
   await capture('club');
   await page.getByTestId('participant-Ben').click();
   await capture('club-contribution');
-  await pressButton(page, t('common:close'));
-  await pressButton(page, t('clubs:actions.payOut'));
+  await pressLastButton(page, t('common:close'));
+  await pressLastButton(page, t('clubs:actions.payOut'));
   await capture('club-payout');
-  await pressButton(page, t('common:close'));
+  await pressLastButton(page, t('common:close'));
   await capture('club-links');
-  await pressButton(page, t('clubs:rounds.title'));
+  await pressLastButton(page, t('clubs:rounds.title'));
   await capture('club-rounds');
-  await pressButton(page, t('clubs:swap.title'));
+  await pressLastButton(page, t('clubs:swap.title'));
   await page.getByRole('checkbox', {name: 'Liza'}).click();
   await page.getByRole('checkbox', {name: 'Cora'}).click();
   await capture('club-swap');
@@ -52,10 +48,10 @@ test('the first cycle', async ({page, phone, createUser, t, capture}) => {
   await createGroup(tess, CLUB_NAME, 'savings_club');
   await phone.openApp(tess);
   await page.getByRole('radio', {name: CLUB_NAME}).click();
-  await pressButton(page, t('clubs:empty.title'));
+  await pressLastButton(page, t('clubs:empty.title'));
   await capture('club-empty');
-  await pressButton(page, t('clubs:empty.action'));
-  await pressButton(page, t('clubs:setup.start'));
+  await pressLastButton(page, t('clubs:empty.action'));
+  await pressLastButton(page, t('clubs:setup.start'));
   await capture('club-setup-invalid');
 });
 
@@ -93,17 +89,17 @@ test('the end of a cycle with the largest figures', async ({
   await createPayout(club, 1, personIds[0]);
   await createPayout(club, 2, personIds[1]);
   await phone.restartApp();
-  await pressButton(page, t('clubs:title'));
-  await pressButton(page, t('clubs:actions.finish'));
+  await pressLastButton(page, t('clubs:title'));
+  await pressLastButton(page, t('clubs:actions.finish'));
   await capture('club-finish');
-  await pressButton(page, t('clubs:actions.finish'));
+  await pressLastButton(page, t('clubs:actions.finish'));
   await expect(page.getByText(t('clubs:actions.startNext'))).toBeVisible();
   await capture('club-finished');
-  await pressButton(page, t('clubs:actions.startNext'));
+  await pressLastButton(page, t('clubs:actions.startNext'));
   await capture('club-setup');
-  await pressButton(page, t('clubs:setup.start'));
-  await pressButton(page, t('clubs:cycle.earlier', {total: 1}));
-  await pressButton(page, t('clubs:cycle.name', {number: 1}));
+  await pressLastButton(page, t('clubs:setup.start'));
+  await pressLastButton(page, t('clubs:cycle.earlier', {total: 1}));
+  await pressLastButton(page, t('clubs:cycle.name', {number: 1}));
   await expect(page.getByTestId('round-2')).toBeVisible();
   await capture('club-earlier-cycle');
 });
