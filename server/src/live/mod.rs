@@ -8,6 +8,7 @@ mod socket;
 use std::{
     collections::HashSet,
     sync::{Arc, Mutex},
+    time::Duration,
 };
 
 use serde::{Deserialize, Serialize};
@@ -23,6 +24,7 @@ pub use publisher::{publish_change, publish_writes, record_write_scope};
 const NOTIFY_CHANNEL: &str = "changes";
 const BROADCAST_CAPACITY: usize = 4096;
 const MAX_SOCKET_COUNT: usize = 5000;
+const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
 
 pub fn routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(socket::open_live_socket))
@@ -59,19 +61,25 @@ pub struct LiveHub {
     unpublished_changes: Mutex<HashSet<Change>>,
     sender: broadcast::Sender<Change>,
     socket_slots: Arc<Semaphore>,
+    heartbeat_interval: Duration,
 }
 
 impl Default for LiveHub {
     fn default() -> Self {
-        Self {
-            unpublished_changes: Mutex::default(),
-            sender: broadcast::Sender::new(BROADCAST_CAPACITY),
-            socket_slots: Arc::new(Semaphore::new(MAX_SOCKET_COUNT)),
-        }
+        Self::new(HEARTBEAT_INTERVAL)
     }
 }
 
 impl LiveHub {
+    pub fn new(heartbeat_interval: Duration) -> Self {
+        Self {
+            unpublished_changes: Mutex::default(),
+            sender: broadcast::Sender::new(BROADCAST_CAPACITY),
+            socket_slots: Arc::new(Semaphore::new(MAX_SOCKET_COUNT)),
+            heartbeat_interval,
+        }
+    }
+
     fn broadcast_change(&self, change: Change) {
         // Sending fails only when no socket is open.
         self.sender.send(change).ok();

@@ -26,7 +26,6 @@ use crate::{
 };
 
 const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(10);
-const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
 /// Two unanswered pings.
 const CLIENT_IDLE_TIMEOUT: Duration = Duration::from_secs(60);
 const SEND_TIMEOUT: Duration = Duration::from_secs(10);
@@ -100,7 +99,8 @@ async fn serve_socket(state: &AppState, socket: &mut WebSocket) -> ApiResult<()>
     send_event(socket, LiveEvent::Stale).await?;
 
     let mut last_received_at = Instant::now();
-    let mut heartbeat = interval_at(last_received_at + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
+    let heartbeat_interval = state.live_hub.heartbeat_interval;
+    let mut heartbeat = interval_at(last_received_at + heartbeat_interval, heartbeat_interval);
     loop {
         tokio::select! {
             change = changes.recv() => {

@@ -50,7 +50,8 @@ pub struct Reminder {
     /// The other party of a loan, or who is to be paid. Null for the recipient and the space.
     #[schema(required)]
     pub person_name: Option<String>,
-    /// What is still unpaid. Null for a pay day.
+    /// What is still unpaid. Null for a pay day, and for the club reminder of a manager who owes
+    /// nothing for that round.
     #[schema(required)]
     pub amount_centavos: Option<Centavos>,
 }

@@ -1,7 +1,11 @@
-use std::time::Duration;
+use std::{sync::Arc, time::Duration};
 
 use axum_test::{TestServer, TestWebSocket, WsMessage};
-use kaha_server::{auth::session::create_session, live::start_listener, router::build_router};
+use kaha_server::{
+    auth::session::create_session,
+    live::{LiveHub, start_listener},
+    router::build_router,
+};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 use tokio::time::timeout;
@@ -22,6 +26,10 @@ impl Instance {
     async fn start(team: &Team) -> Self {
         let app = TestApp::new(team.app.pool.clone());
         start_listener(app.state.clone()).await.unwrap();
+        Self::serve_app(app)
+    }
+
+    fn serve_app(app: TestApp) -> Self {
         let router = build_router(app.state.clone());
         let server = TestServer::builder().http_transport().build(router);
         Self { app, server }
@@ -157,6 +165,24 @@ async fn an_invitee_is_told_to_refetch_and_follows_the_group_after_joining(pool:
         receive_event(&mut socket).await,
         build_change(team.space.id)
     );
+}
+
+#[sqlx::test]
+async fn an_idle_socket_receives_a_ping_and_a_heartbeat_at_each_interval(pool: PgPool) {
+    let mut app = TestApp::new(pool);
+    app.state.live_hub = Arc::new(LiveHub::new(Duration::from_millis(20)));
+    let ana = app.create_user("Ana").await;
+    let instance = Instance::serve_app(app);
+
+    let mut socket = instance.open_socket(&ana.token).await;
+
+    assert_eq!(receive_event(&mut socket).await, json!({"type": "stale"}));
+    for _ in 0..2 {
+        let message = timeout(EVENT_TIMEOUT, socket.receive_message()).await;
+        assert!(message.unwrap().is_ping());
+        let event = receive_event(&mut socket).await;
+        assert_eq!(event, json!({"type": "heartbeat"}));
+    }
 }
 
 #[sqlx::test]
