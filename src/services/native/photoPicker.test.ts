@@ -12,18 +12,21 @@ jest.mock('react-native-vision-camera', () => ({
   },
 }));
 
-test('a JPEG from iOS gets the registered MIME type', async () => {
-  jest.mocked(launchImageLibrary).mockResolvedValue({
-    assets: [{uri: 'file:///a.jpg', fileName: 'a.jpg', type: 'image/jpg'}],
-  });
+test.each(['image/jpg', 'image/heic', 'image/heif'])(
+  'a JPEG that is reported as %s gets the type image/jpeg',
+  async type => {
+    jest.mocked(launchImageLibrary).mockResolvedValue({
+      assets: [{uri: 'file:///a.jpg', fileName: 'a.jpg', type}],
+    });
 
-  expect(
-    await photoPicker.pickPhoto({source: 'library', maxDimension: 512}),
-  ).toEqual({
-    status: 'picked',
-    photo: {uri: 'file:///a.jpg', name: 'a.jpg', type: 'image/jpeg'},
-  });
-});
+    expect(
+      await photoPicker.pickPhoto({source: 'library', maxDimension: 512}),
+    ).toEqual({
+      status: 'picked',
+      photo: {uri: 'file:///a.jpg', name: 'a.jpg', type: 'image/jpeg'},
+    });
+  },
+);
 
 test.each([
   [{didCancel: true}, 'cancelled'],

@@ -7,6 +7,12 @@ import {
 import type {PhotoPicker, PhotoResult} from '../PhotoPicker';
 import {requestCameraPermission} from './cameraPermission';
 
+/**
+ * What the picker reports for a JPEG. iOS uses the unregistered `image/jpg`.
+ * Android encodes a resized HEIC photo as JPEG but keeps its original type.
+ */
+const JPEG_ALIASES = ['image/jpg', 'image/heic', 'image/heif'];
+
 function toPhotoResult(response: ImagePickerResponse): PhotoResult {
   if (response.didCancel) {
     return {status: 'cancelled'};
@@ -18,9 +24,10 @@ function toPhotoResult(response: ImagePickerResponse): PhotoResult {
   if (!asset?.uri) {
     return {status: 'failed'};
   }
-  // iOS reports a JPEG as image/jpg, which is not a registered MIME type.
   const type =
-    !asset.type || asset.type === 'image/jpg' ? 'image/jpeg' : asset.type;
+    !asset.type || JPEG_ALIASES.includes(asset.type)
+      ? 'image/jpeg'
+      : asset.type;
   return {
     status: 'picked',
     photo: {
