@@ -21,6 +21,18 @@ test.each([
   },
 );
 
+test('a shortfall of ₱100,000 is shown outside its badge', () => {
+  const cycle = buildCycle({paidCentavos: [0, 5_000_000, 0]});
+  cycle.participants[1].roundDueCentavos = 15_000_000;
+
+  const [, ben] = buildParticipantItems(cycle, [], TODAY);
+
+  expect(ben).toMatchObject({
+    badge: {label: 'Short', tone: 'warning'},
+    shortCentavos: 10_000_000,
+  });
+});
+
 test('a row names the person’s next round, or the last one received', () => {
   const items = buildParticipantItems(buildCycle({paidOutCount: 2}), [], TODAY);
 

@@ -14,42 +14,47 @@ import {
 import type {CalendarDate} from '../../utils/dates';
 import {formatCentavos} from '../../utils/money';
 
-export interface ParticipantItem {
+/** A longer amount would wrap inside a badge, 320 points wide at font scale 1.3. */
+const MAX_BADGE_CENTAVOS = 9_999_999;
+
+interface PaymentStatus {
+  badge: BadgeProps;
+  /** A shortfall that is too long for the badge. */
+  shortCentavos?: number;
+}
+
+export interface ParticipantItem extends PaymentStatus {
   person: PersonSummary;
   subtitle: string;
-  badge: BadgeProps;
   /** False once the person has paid the whole cycle. */
   canContribute: boolean;
 }
 
 /** A shortfall includes what is left of earlier rounds. */
-function getBadge(
+function getPaymentStatus(
   participant: ClubParticipant,
   cycle: ClubCycle,
   today: CalendarDate,
-): BadgeProps {
+): PaymentStatus {
   const {roundDueCentavos, paidCentavos} = participant;
   const round = getDueRound(cycle);
   const unpaidCentavos = getUnpaidCentavos(participant, round.number);
   if (unpaidCentavos === 0) {
     const isAhead = paidCentavos > roundDueCentavos * round.number;
-    return {
-      label: i18n.t(`clubs:status.${isAhead ? 'ahead' : 'paid'}`),
-      tone: 'positive',
-    };
+    const label = i18n.t(`clubs:status.${isAhead ? 'ahead' : 'paid'}`);
+    return {badge: {label, tone: 'positive'}};
   }
   if (unpaidCentavos === roundDueCentavos) {
-    return {
-      label: i18n.t('clubs:status.unpaid'),
-      tone: round.date <= today ? 'negative' : 'neutral',
-    };
+    const tone = round.date <= today ? 'negative' : 'neutral';
+    return {badge: {label: i18n.t('clubs:status.unpaid'), tone}};
   }
-  return {
-    label: i18n.t('clubs:status.short', {
-      amount: formatCentavos(unpaidCentavos),
-    }),
-    tone: unpaidCentavos > roundDueCentavos ? 'negative' : 'warning',
-  };
+  const tone = unpaidCentavos > roundDueCentavos ? 'negative' : 'warning';
+  if (unpaidCentavos > MAX_BADGE_CENTAVOS) {
+    const label = i18n.t('clubs:status.shortWithoutAmount');
+    return {badge: {label, tone}, shortCentavos: unpaidCentavos};
+  }
+  const amount = formatCentavos(unpaidCentavos);
+  return {badge: {label: i18n.t('clubs:status.short', {amount}), tone}};
 }
 
 /** Names the person's next round, or else the last that they received. */
@@ -95,7 +100,7 @@ export function buildParticipantItems(
       subtitle: hasUnsentContribution(person.id, operations)
         ? `${slots} · ${i18n.t('pending')}`
         : slots,
-      badge: getBadge(participant, cycle, today),
+      ...getPaymentStatus(participant, cycle, today),
       canContribute: getUnpaidCentavos(participant, cycle.rounds.length) > 0,
     };
   });

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ClubCycle} from '../../../api/generated';
+import {Amount} from '../../../components/atoms/Amount';
 import {Avatar} from '../../../components/atoms/Avatar';
 import {Badge} from '../../../components/atoms/Badge';
 import {Text} from '../../../components/atoms/Text';
@@ -34,24 +35,31 @@ export function ParticipantList({cycle}: {cycle: ClubCycle}): ReactElement {
         }
       />
       <ListCard>
-        {items.map(({person, subtitle, badge, canContribute}) => (
-          <ListRow
-            key={person.id}
-            testID={`participant-${person.name}`}
-            leading={<Avatar name={person.name} photoUrl={person.photoUrl} />}
-            title={person.name}
-            subtitle={subtitle}
-            trailing={<Badge {...badge} />}
-            onPress={
-              canAdd && canContribute
-                ? () =>
-                    navigation.navigate('ClubContribution', {
-                      prefill: {personId: person.id},
-                    })
-                : undefined
-            }
-          />
-        ))}
+        {items.map(
+          ({person, subtitle, badge, shortCentavos, canContribute}) => (
+            <ListRow
+              key={person.id}
+              testID={`participant-${person.name}`}
+              leading={<Avatar name={person.name} photoUrl={person.photoUrl} />}
+              title={person.name}
+              subtitle={subtitle}
+              trailing={
+                <>
+                  {shortCentavos ? <Amount centavos={shortCentavos} /> : null}
+                  <Badge {...badge} />
+                </>
+              }
+              onPress={
+                canAdd && canContribute
+                  ? () =>
+                      navigation.navigate('ClubContribution', {
+                        prefill: {personId: person.id},
+                      })
+                  : undefined
+              }
+            />
+          ),
+        )}
       </ListCard>
     </>
   );
