@@ -9,5 +9,7 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // The default holds back every refetch while any request, such as a photo upload, is in flight.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

@@ -1,6 +1,7 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {buildAccount, buildEntry, buildPerson} from '../../../test/builders';
+import {createGate} from '../../../test/createGate';
 import {openRoute, renderApp, type RenderedApp} from '../../../test/renderApp';
 import {addSpace} from '../../../test/server/database';
 import {dropConnection, refuse} from '../../../test/server/endpoint';
@@ -84,6 +85,24 @@ describe('on an entry', () => {
 
     expect(await screen.findByText('Receipt photo')).toBeOnTheScreen();
     expect(screen.getByText(INVALID_IMAGE)).toBeOnTheScreen();
+  });
+
+  test('a live event refetches while an upload is in flight', async () => {
+    const gate = createGate();
+    mockEndpoint('addReceipt', () => gate.opened);
+    const app = await openEntry('manage', 0);
+    await attachPhoto(app);
+    await waitFor(() => expect(listRequests('addReceipt')).toHaveLength(1));
+    const requestCount = listRequests('getEntry').length;
+
+    await act(async () =>
+      app.services.pushGateway.triggerMessage({type: 'stale'}),
+    );
+
+    await waitFor(() =>
+      expect(listRequests('getEntry')).toHaveLength(requestCount + 1),
+    );
+    gate.open();
   });
 
   test('a full device storage is reported', async () => {
