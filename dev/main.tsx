@@ -12,11 +12,16 @@ import {
 } from './standIns/notifications';
 import {photoPicker} from './standIns/photoPicker';
 import {photoStore} from './standIns/photoStore';
+import {PreviewPushGateway} from './standIns/PreviewPushGateway';
 import {qrScanner} from './standIns/qrScanner';
 import {storage} from './standIns/storage';
 import {tokenStore} from './standIns/tokenStore';
 
 const apiUrl = `${location.origin}${API_PROXY_PATH}`;
+
+window.pushGateway = new PreviewPushGateway(
+  new LiveSocket(apiUrl, networkMonitor),
+);
 
 const services: Services = {
   apiUrl,
@@ -26,7 +31,7 @@ const services: Services = {
   notificationPresenter,
   photoPicker,
   photoStore,
-  pushGateway: new LiveSocket(apiUrl, networkMonitor),
+  pushGateway: window.pushGateway,
   qrScanner,
   reminderScheduler,
   storage,

@@ -80,6 +80,27 @@ test('acceptance check 10: a bill due tomorrow is scheduled for 09:00 and opens 
   await expect(page.getByRole('radio', {name: group.name})).toBeChecked();
 });
 
+test('the phone registers its session, and a push message refetches the open screen', async ({
+  page,
+  phone,
+  createUser,
+}) => {
+  const tess = await createUser('Tess');
+  await createAccount(tess, tess.personalSpace);
+  await phone.openApp(tess);
+  await expect(page.getByTestId('cash-on-hand')).toHaveText('₱1,000.00');
+  // The server sends no event to the session that makes a write.
+  await createAccount(tess, tess.personalSpace, {name: 'Wallet'});
+
+  await phone.triggerPushMessage({
+    type: 'space_changed',
+    spaceId: tess.personalSpace.id,
+  });
+
+  await expect(page.getByTestId('cash-on-hand')).toHaveText('₱2,000.00');
+  expect(await phone.listPushRegistrations()).toEqual([tess.token]);
+});
+
 test('an invitation arrives live, is accepted in the inbox, and a removal closes the group', async ({
   page,
   phone,

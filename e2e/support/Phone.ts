@@ -12,6 +12,8 @@ import {
   TOKEN_STORAGE_KEY,
 } from '../../dev/previewSettings';
 import type {SignedInUser} from '../../dev/signUp';
+import type {} from '../../dev/standIns/PreviewPushGateway';
+import type {LiveEvent} from '../../src/api/generated';
 import type {SystemNotification} from '../../src/services/NotificationPresenter';
 import type {ScheduledReminder} from '../../src/services/ReminderScheduler';
 import {SESSION_ITEM, type StoredSession} from '../../src/store/storageItems';
@@ -126,6 +128,18 @@ export class Phone {
     await this.page.evaluate(
       key => localStorage.setItem(key, 'denied'),
       NOTIFICATION_PERMISSION_STORAGE_KEY,
+    );
+  }
+
+  /** The tokens that the app has registered since it started. */
+  listPushRegistrations(): Promise<string[]> {
+    return this.page.evaluate(() => window.pushGateway.registrations);
+  }
+
+  triggerPushMessage(event: LiveEvent): Promise<void> {
+    return this.page.evaluate(
+      message => window.pushGateway.triggerMessage(message),
+      event,
     );
   }
 

@@ -9,7 +9,7 @@ import {
 } from '../../../test/notificationBuilders';
 import {advanceTime, renderApp} from '../../../test/renderApp';
 import {addSpace} from '../../../test/server/database';
-import {refuse} from '../../../test/server/endpoint';
+import {dropConnection, refuse} from '../../../test/server/endpoint';
 import {listRequests, mockEndpoint} from '../../../test/server/server';
 import type {InboxItem} from '../../api/generated';
 import {navigationRef} from '../../navigation/rootStack';
@@ -58,6 +58,32 @@ test('a row is marked as read and opens its entry in its own space', async () =>
     {notificationId: 'item-1'},
   ]);
 });
+
+test.each([
+  [
+    'club_contribution',
+    'Contribution due Mar 16',
+    'getSavingsClub',
+    'SavingsClub',
+  ],
+  ['pay_day', 'Pay day Mar 16', 'getPayroll', 'TeamPay'],
+] as const)(
+  'a %s reminder opens its screen in its own space',
+  async (kind, title, endpoint, routeName) => {
+    const {id: spaceId} = addSpace({});
+    const reminder = buildReminder({spaceId, kind, entryId: null, note: null});
+    mockInbox(buildInboxItem({spaceId, subject: {kind: 'reminder', reminder}}));
+    mockEndpoint(endpoint, dropConnection);
+    const {user} = await renderApp(INBOX);
+
+    await user.press(await screen.findByText(title));
+
+    await waitFor(() =>
+      expect(listRequests(endpoint).at(-1)).toMatchObject({spaceId}),
+    );
+    expect(navigationRef.getCurrentRoute()?.name).toBe(routeName);
+  },
+);
 
 test('a join request is approved in place, in the request’s group', async () => {
   const {id: spaceId} = addSpace({});
