@@ -2835,10 +2835,6 @@ export type ShareableProfit = {
 export type SetSpendingLimitRequest = {
   limitCentavos: Amount;
 };
-export type AccountSuggestion = {
-  accountId: string;
-  type: EntryType;
-};
 export type NameSuggestion = {
   name: string;
   type: EntryType;
@@ -2850,9 +2846,6 @@ export type NoteSuggestion = {
   type: EntryType;
 };
 export type Suggestions = {
-  /** The account that the caller last used for each type in their own latest 200 entries, most
-    recent first. */
-  accounts: AccountSuggestion[];
   names: NameSuggestion[];
   notes: NoteSuggestion[];
 };
