@@ -33,6 +33,7 @@ export function buildInboxItem(fields: Partial<InboxItem> = {}): InboxItem {
       note: 'Lunch',
       amountCentavos: 25_000,
       isReversal: false,
+      clubPayment: null,
     },
     ...fields,
   };

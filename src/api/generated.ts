@@ -1902,6 +1902,11 @@ export type ProfileUpdate = {
   nickname?: Nickname | null;
   timeZone?: TimeZoneName | null;
 };
+export type InboxClubPayment = {
+  isPayout: boolean;
+  /** Whose contribution it is, or who receives the payout. */
+  personName: string;
+};
 export type JoinRequestStatus = "pending" | "approved" | "denied";
 export type Role = "view" | "add" | "manage";
 export type ReminderKind =
@@ -1932,6 +1937,7 @@ export type InboxSubject =
   | {
       amountCentavos: Centavos;
       author: PersonSummary;
+      clubPayment: InboxClubPayment | null;
       entryId: string;
       entryType: EntryType;
       isReversal: boolean;
@@ -2835,6 +2841,10 @@ export type ShareableProfit = {
 export type SetSpendingLimitRequest = {
   limitCentavos: Amount;
 };
+export type AccountSuggestion = {
+  accountId: string;
+  type: EntryType;
+};
 export type NameSuggestion = {
   name: string;
   type: EntryType;
@@ -2846,6 +2856,9 @@ export type NoteSuggestion = {
   type: EntryType;
 };
 export type Suggestions = {
+  /** The account that the caller last used for each type in their own latest 200 entries, most
+    recent first. */
+  accounts: AccountSuggestion[];
   names: NameSuggestion[];
   notes: NoteSuggestion[];
 };

@@ -1,4 +1,4 @@
-import type {Alert, InboxItem, Reminder} from '../api/generated';
+import type {Alert, InboxItem, InboxSubject, Reminder} from '../api/generated';
 import {i18n} from '../i18n/i18n';
 import type {AppRoute} from '../navigation/appRoute';
 import type {
@@ -37,19 +37,26 @@ function describeReminder(reminder: Reminder): Description {
   };
 }
 
+function describeEntry(
+  subject: Extract<InboxSubject, {kind: 'entry'}>,
+  groupName: string,
+): Description {
+  const {author, clubPayment, entryId, entryType, isReversal, note} = subject;
+  const clubKey = clubPayment?.isPayout ? 'club_payout' : 'club_contribution';
+  const key = isReversal ? 'reversal' : clubPayment ? clubKey : entryType;
+  return {
+    title: i18n.t(`inbox:entries.${key}`, {name: author.name}),
+    details: [clubPayment?.personName ?? note, groupName],
+    route: {name: 'EntryDetail', params: {entryId}},
+  };
+}
+
 export function describeItem(item: InboxItem): Description {
   const {subject} = item;
   const groupName = item.groupName ?? '';
   switch (subject.kind) {
     case 'entry':
-      return {
-        title: i18n.t(
-          `inbox:entries.${subject.isReversal ? 'reversal' : subject.entryType}`,
-          {name: subject.author.name},
-        ),
-        details: [subject.note, groupName],
-        route: {name: 'EntryDetail', params: {entryId: subject.entryId}},
-      };
+      return describeEntry(subject, groupName);
     case 'invitation': {
       const {inviteId: id, inviterName} = subject;
       return {

@@ -55,6 +55,9 @@ pub enum InboxSubject {
         note: String,
         amount_centavos: Centavos,
         is_reversal: bool,
+        /// Null unless the entry is a savings club's contribution or payout.
+        #[schema(required)]
+        club_payment: Option<InboxClubPayment>,
     },
     #[serde(rename_all = "camelCase")]
     Invitation {
@@ -81,4 +84,12 @@ pub enum InboxSubject {
     Reminder {
         reminder: Reminder,
     },
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct InboxClubPayment {
+    is_payout: bool,
+    /// Whose contribution it is, or who receives the payout.
+    person_name: String,
 }

@@ -4,7 +4,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{InboxItem, InboxSubject};
+use super::{InboxClubPayment, InboxItem, InboxSubject};
 use crate::{
     error::ApiResult,
     invites::JoinRequestStatus,
@@ -46,6 +46,8 @@ struct NotificationRow {
     note: Option<String>,
     amount: Option<Centavos>,
     is_reversal: bool,
+    is_club_payout: bool,
+    club_person_name: Option<String>,
     email: Option<String>,
     suggested_role: Option<Role>,
     status: Option<JoinRequestStatus>,
@@ -63,16 +65,20 @@ pub async fn load_inbox_items(
                   item.is_read AS "is_read!", item.space_id AS "space_id!",
                   item.kind AS "kind!: NotificationKind",
                   CASE spaces.kind WHEN 'group' THEN spaces.name END AS group_name,
-                  coalesce(entry_id, invite_id, join_request_id, reminder_id) AS "subject_id!",
+                  coalesce(item.entry_id, invite_id, join_request_id, reminder_id) AS "subject_id!",
                   people.id AS "person_id?", coalesce(people.name, requesters.nickname) AS name,
                   people.photo_id AS "photo_id?", entries.type AS "entry_type?: EntryType",
                   entries.note AS "note?", entries.amount_centavos AS "amount?: Centavos",
                   entries.reversed_entry_id IS NOT NULL AS "is_reversal!", requesters.email AS "email?",
+                  payout_round_number IS NOT NULL AS "is_club_payout!",
+                  (SELECT name FROM person_summaries
+                   WHERE space_id = club_payments.space_id AND id = entries.person_id) AS club_person_name,
                   suggested_role AS "suggested_role?: Role",
                   join_requests.status AS "status?: JoinRequestStatus"
            FROM notifications AS item
            JOIN spaces ON spaces.id = item.space_id
-           LEFT JOIN entries ON entries.id = entry_id
+           LEFT JOIN entries ON entries.id = item.entry_id
+           LEFT JOIN club_payments ON club_payments.entry_id = item.entry_id
            LEFT JOIN invites ON invites.id = invite_id
            LEFT JOIN join_requests ON join_requests.id = join_request_id
            LEFT JOIN users AS requesters ON requesters.id = join_requests.user_id
@@ -109,6 +115,10 @@ fn build_item(row: NotificationRow, reminders: &mut HashMap<Uuid, Reminder>) -> 
             note: row.note?,
             amount_centavos: row.amount?,
             is_reversal: row.is_reversal,
+            club_payment: row.club_person_name.map(|person_name| InboxClubPayment {
+                is_payout: row.is_club_payout,
+                person_name,
+            }),
         },
         NotificationKind::Invitation => InboxSubject::Invitation {
             invite_id: row.subject_id,

@@ -30,9 +30,13 @@ const REMINDER_ICONS: Record<ReminderKind, IconName> = {
 export function getRowAppearance(subject: InboxSubject): RowAppearance {
   switch (subject.kind) {
     case 'entry': {
-      const {entryType, isReversal, author, amountCentavos} = subject;
+      const {entryType, isReversal, clubPayment, author, amountCentavos} =
+        subject;
+      const icon = clubPayment
+        ? REMINDER_ICONS.club_contribution
+        : ENTRY_TYPE_ICONS[entryType];
       return {
-        icon: isReversal ? 'undo-variant' : ENTRY_TYPE_ICONS[entryType],
+        icon: isReversal ? 'undo-variant' : icon,
         tone: isReversal ? 'neutral' : getEntryTypeTone(entryType),
         person: author,
         amountCentavos,

@@ -244,3 +244,23 @@ async fn export_all_has_the_rounds_payments_and_swaps(pool: PgPool) {
         ["2027-03-15 10:00:00"]
     );
 }
+
+#[sqlx::test]
+async fn an_alert_names_whose_contribution_or_payout_it_is(pool: PgPool) {
+    let club = Club::new(pool).await;
+    club.create_contribution(club.ana.person_id, 100_000).await;
+    club.create_contribution(club.ben_id, 100_000).await;
+    let payout = club.post_payout(1, club.ana.person_id).await;
+    payout.assert_success();
+
+    let inbox = club.ana.get("/me/notifications").await.assert_success();
+
+    assert_eq!(
+        collect_values(&inbox["items"], "/subject/clubPayment"),
+        json!([
+            {"isPayout": true, "personName": "Ana"},
+            {"isPayout": false, "personName": "Ben"},
+            {"isPayout": false, "personName": "Ana"}
+        ])
+    );
+}
