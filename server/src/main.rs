@@ -5,11 +5,13 @@ use axum::serve::ListenerExt;
 use kaha_server::{
     clock::SystemClock, config::Config, jobs, live, mail::SmtpMailer, router, state::AppState,
 };
-use sqlx::{PgPool, postgres::PgPoolOptions};
+use sqlx::{Connection, PgPool, postgres::PgPoolOptions};
 use tokio::net::TcpListener;
 use tracing_subscriber::EnvFilter;
 
 const DATABASE_ACQUIRE_TIMEOUT: Duration = Duration::from_secs(3);
+/// SQLx pings a connection when it is released, so only one that has been idle needs another ping.
+const DATABASE_PING_IDLE_TIME: Duration = Duration::from_secs(1);
 const DEFAULT_LOG_FILTER: &str = "warn,kaha_server=info";
 
 #[tokio::main]
@@ -27,6 +29,8 @@ async fn main() -> anyhow::Result<()> {
 async fn serve_api() -> anyhow::Result<()> {
     let config = Config::from_variables(|name| env::var(name).ok())?;
     start_logging();
+    #[cfg(all(target_os = "linux", target_env = "gnu"))]
+    set_mmap_threshold();
     let mailer = SmtpMailer::new(&config)?;
     let pool = open_database(&config).await?;
     let listener = TcpListener::bind(config.bind_address)
@@ -66,11 +70,34 @@ fn start_logging() {
         .init();
 }
 
+/// Makes glibc return each large block to the system when it is freed. By default every thread
+/// that has hashed a code or decoded a photo keeps that memory, which adds up to hundreds of MB.
+#[cfg(all(target_os = "linux", target_env = "gnu"))]
+fn set_mmap_threshold() {
+    use std::ffi::c_int;
+
+    const M_MMAP_THRESHOLD: c_int = -3;
+    const THRESHOLD_BYTES: c_int = 256 * 1024;
+    unsafe extern "C" {
+        safe fn mallopt(parameter: c_int, value: c_int) -> c_int;
+    }
+    mallopt(M_MMAP_THRESHOLD, THRESHOLD_BYTES);
+}
+
 async fn open_database(config: &Config) -> anyhow::Result<PgPool> {
     let pool = PgPoolOptions::new()
         // The extra connection is the one that listens for live events.
         .max_connections(config.database_pool_size.get().saturating_add(1))
         .acquire_timeout(DATABASE_ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > DATABASE_PING_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect(&config.database_url)
         .await
         .context("cannot connect to DATABASE_URL")?;
