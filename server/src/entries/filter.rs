@@ -1,7 +1,7 @@
 //! The SQL of the entry list. It is assembled at run time, because one statement with optional
 //! conditions cannot use the index that suits each filter.
 
-use chrono::{Datelike, NaiveDate};
+use chrono::{Datelike, Days, Months, NaiveDate};
 use serde::Deserialize;
 use sqlx::{PgConnection, Postgres, QueryBuilder};
 use utoipa::IntoParams;
@@ -10,12 +10,12 @@ use uuid::Uuid;
 use super::search::Search;
 use crate::{
     comma_separated::CommaSeparated,
-    dates::{check_date_range, is_month_end},
+    dates::{check_date_range, get_month_start, is_month_end},
     error::ApiResult,
     ledger::EntryType,
 };
 
-#[derive(Deserialize, IntoParams)]
+#[derive(Clone, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub(super) struct FilterQuery {
@@ -55,6 +55,7 @@ const MONTHLY_TOTALS: &str = "
            CASE WHEN entry_type IN ('sale', 'income') THEN net_centavos ELSE -net_centavos END AS counted_centavos
     FROM monthly_totals";
 
+#[derive(Clone)]
 pub(super) struct Filter {
     space_id: Uuid,
     query: FilterQuery,
@@ -97,11 +98,50 @@ impl Filter {
     pub fn select_sums(&self, columns: &str) -> QueryBuilder<Postgres> {
         let has_whole_months = self.query.from.is_none_or(|date| date.day() == 1)
             && self.query.to.is_none_or(is_month_end);
-        if has_whole_months && self.search.is_none() && self.query.author_id.is_none() {
+        if has_whole_months && self.has_monthly_totals() {
             self.select_from(MONTHLY_TOTALS, columns)
         } else {
             self.select_entries(columns)
         }
+    }
+
+    /// Returns filters that match the same entries between them. Whole months are one of them, so
+    /// that only the days before and after are summed entry by entry.
+    pub fn split_at_months(&self) -> Vec<Self> {
+        if !self.has_monthly_totals() {
+            return vec![self.clone()];
+        }
+        let FilterQuery {
+            mut from, mut to, ..
+        } = self.query;
+        let mut parts = Vec::new();
+        if let Some(first_date) = from.filter(|date| date.day() != 1) {
+            let next_month = get_month_start(first_date) + Months::new(1);
+            if to.is_none_or(|date| date >= next_month) {
+                parts.push(self.with_dates(from, Some(next_month - Days::new(1))));
+                from = Some(next_month);
+            }
+        }
+        if let Some(last_date) = to.filter(|&date| !is_month_end(date)) {
+            let last_month = get_month_start(last_date);
+            if from.is_none_or(|date| date < last_month) {
+                parts.push(self.with_dates(Some(last_month), to));
+                to = Some(last_month - Days::new(1));
+            }
+        }
+        parts.push(self.with_dates(from, to));
+        parts
+    }
+
+    /// The monthly totals record neither text nor author.
+    fn has_monthly_totals(&self) -> bool {
+        self.search.is_none() && self.query.author_id.is_none()
+    }
+
+    fn with_dates(&self, from: Option<NaiveDate>, to: Option<NaiveDate>) -> Self {
+        let mut filter = self.clone();
+        (filter.query.from, filter.query.to) = (from, to);
+        filter
     }
 
     fn select_from(&self, source: &str, columns: &str) -> QueryBuilder<Postgres> {

@@ -73,7 +73,7 @@ pub(super) async fn list_entries(
     let totals = match (page.cursor, next_cursor) {
         (Some(_), _) => None,
         // The only page already holds every match.
-        (None, None) => Some(sum_daily_totals(&daily_totals)),
+        (None, None) => Some(sum_totals(daily_totals.iter().map(|day| &day.totals))),
         (None, Some(_)) => Some(load_totals(&mut snapshot, &filter).await?),
     };
     let entry_page = EntryPage {
@@ -130,20 +130,21 @@ async fn load_daily_totals(
         .await?)
 }
 
-fn sum_daily_totals(days: &[DailyTotals]) -> EntryTotals {
+fn sum_totals<'a>(parts: impl Iterator<Item = &'a EntryTotals> + Clone) -> EntryTotals {
     EntryTotals {
-        sales_centavos: days.iter().map(|day| day.totals.sales_centavos).sum(),
-        income_centavos: days.iter().map(|day| day.totals.income_centavos).sum(),
-        expenses_centavos: days.iter().map(|day| day.totals.expenses_centavos).sum(),
+        sales_centavos: parts.clone().map(|part| part.sales_centavos).sum(),
+        income_centavos: parts.clone().map(|part| part.income_centavos).sum(),
+        expenses_centavos: parts.map(|part| part.expenses_centavos).sum(),
     }
 }
 
 async fn load_totals(connection: &mut PgConnection, filter: &Filter) -> ApiResult<EntryTotals> {
-    let mut query = filter.select_sums(TOTAL_COLUMNS);
-    query.push(" AND type IN ('sale', 'income', 'expense', 'payroll')");
-    Ok(query
-        .build_query_as()
-        .persistent(false)
-        .fetch_one(connection)
-        .await?)
+    let mut parts: Vec<EntryTotals> = Vec::new();
+    for part_filter in filter.split_at_months() {
+        let mut query = part_filter.select_sums(TOTAL_COLUMNS);
+        query.push(" AND type IN ('sale', 'income', 'expense', 'payroll')");
+        let query = query.build_query_as().persistent(false);
+        parts.push(query.fetch_one(&mut *connection).await?);
+    }
+    Ok(sum_totals(parts.iter()))
 }

@@ -11,6 +11,7 @@ use crate::{
 const MAX_TERM_LENGTH: usize = 200;
 
 /// A term, with the amounts and the people that it names.
+#[derive(Clone)]
 pub(super) struct Search {
     term: String,
     centavo_range: Option<RangeInclusive<i64>>,

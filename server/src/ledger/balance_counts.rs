@@ -33,12 +33,16 @@ pub async fn load_later_counts(
     date: NaiveDate,
     saved_at: DateTime<Utc>,
 ) -> ApiResult<Vec<LaterCount>> {
-    let account_ids: Vec<Uuid> = movements
-        .iter()
-        .map(|movement| movement.account.id)
-        .collect();
     // A space's date is at most one day behind UTC.
     let earliest_date = date.min(saved_at.date_naive() - Days::new(1));
+    let account_ids: Vec<Uuid> = movements
+        .iter()
+        .filter(|movement| movement.account.last_count_date >= earliest_date)
+        .map(|movement| movement.account.id)
+        .collect();
+    if account_ids.is_empty() {
+        return Ok(Vec::new());
+    }
     Ok(sqlx::query_as!(
         LaterCount,
         r#"SELECT DISTINCT ON (account_id, is_since_save) id, account_id, date, is_since_save AS "is_since_save!"

@@ -170,11 +170,12 @@ pub async fn load_entry_summaries(
                       )
                       FROM entry_lines WHERE entry_id = entries.id ORDER BY position
                   )) AS "lines!: Json<Vec<LineRow>>",
-                  ARRAY(
-                      SELECT id FROM receipts
-                      WHERE entry_id = entries.id AND NOT is_removed ORDER BY sequence
-                  ) AS "receipt_ids!"
+                  coalesce(receipt_ids, '{}') AS "receipt_ids!"
            FROM entries
+           LEFT JOIN (
+               SELECT entry_id, array_agg(id ORDER BY sequence) AS receipt_ids FROM receipts
+               WHERE entry_id = ANY((SELECT $2::uuid[])::uuid[]) AND NOT is_removed GROUP BY entry_id
+           ) AS attached ON attached.entry_id = entries.id
            WHERE id = ANY((SELECT $2::uuid[])::uuid[]) AND space_id IS NOT DISTINCT FROM $1
            ORDER BY array_position($2, id)"#,
         space_id,

@@ -55,20 +55,21 @@ pub async fn load_cash_openings(
     space_id: Uuid,
     month: Month,
 ) -> ApiResult<Vec<CashOpening>> {
+    // Counts back from the current balance, so a recent month reads few totals.
     Ok(sqlx::query_as!(
         CashOpening,
         r#"SELECT kind AS "kind: AccountKind",
-                  sum(earlier_net + CASE WHEN first_month < $2 THEN first_balance ELSE 0 END)::bigint
+                  coalesce(sum(start_balance) FILTER (WHERE first_month < $2), 0)::bigint
                       AS "opening_centavos!",
-                  sum(CASE WHEN first_month = $2 THEN first_balance ELSE 0 END)::bigint
+                  coalesce(sum(start_balance) FILTER (WHERE first_month = $2), 0)::bigint
                       AS "new_accounts_centavos!"
            FROM accounts, LATERAL (
-               SELECT least(date_trunc('month', opening_date::timestamp)::date, min(month)) AS first_month,
-                      opening_balance_centavos
-                          + coalesce(sum(net_centavos) FILTER (WHERE is_opening_offset), 0) AS first_balance,
-                      coalesce(sum(net_centavos) FILTER (WHERE month < $2 AND NOT is_opening_offset), 0)
-                          AS earlier_net
-               FROM monthly_totals WHERE account_id = accounts.id
+               SELECT least(
+                          date_trunc('month', opening_date::timestamp)::date,
+                          (SELECT min(month) FROM monthly_totals WHERE account_id = accounts.id)
+                      ) AS first_month,
+                      balance_centavos - coalesce(sum(net_centavos), 0) AS start_balance
+               FROM monthly_totals WHERE account_id = accounts.id AND month >= $2 AND NOT is_opening_offset
            ) AS history
            WHERE space_id = $1 AND kind <> 'credit'
            GROUP BY kind ORDER BY kind"#,

@@ -65,6 +65,34 @@ async fn a_daily_total_covers_the_whole_day_although_the_page_ends_within_it(poo
 }
 
 #[sqlx::test]
+async fn totals_of_a_range_count_its_whole_months_and_the_days_around_them_once(pool: PgPool) {
+    let (_app, space, cash) = create_stall(pool).await;
+    for (amount, date) in [
+        (1, "2027-01-09"),
+        (20, "2027-01-31"),
+        (300, "2027-02-01"),
+        (4_000, "2027-02-28"),
+        (50_000, "2027-03-01"),
+        (600_000, "2027-03-11"),
+    ] {
+        let sale = set_date(build_sale(cash, amount), date);
+        space.create_entry(&sale).await;
+    }
+
+    for (range, expected_total) in [
+        ("from=2027-01-10&to=2027-03-10", 54_320),
+        ("from=2027-01-10&to=2027-02-27", 320),
+        ("from=2027-01-09&to=2027-01-31", 21),
+        ("from=2027-01-31", 654_320),
+        ("to=2027-03-01", 54_321),
+    ] {
+        let page = space.get_json(&format!("/entries?limit=1&{range}")).await;
+
+        assert_eq!(page["totals"]["salesCentavos"], expected_total, "{range}");
+    }
+}
+
+#[sqlx::test]
 async fn each_filter_selects_its_entries_and_their_totals(pool: PgPool) {
     let (app, space, cash) = create_stall(pool).await;
     let cook = app.create_member(&space, "Cook", Role::Add).await;
