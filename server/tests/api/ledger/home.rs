@@ -19,6 +19,7 @@ async fn a_new_space_has_zeros_and_its_default_quick_actions(pool: PgPool) {
             "salesCentavos": 0, "incomeCentavos": 0, "spendingCentavos": 0, "accounts": [],
             "quickActions": ["sale", "expense", "transfer", "bill", "loan", "pay_day"],
             "latestEntries": [], "includedPendingIds": [],
+            "due": {"bills": null, "receivables": null, "loans": null, "payDays": null},
         })
     );
 }
