@@ -106,7 +106,7 @@ test('a removed member can share the entry but not edit it', async () => {
     '',
     'Ice: ₱200.00',
     'Tess’s Eatery · Expense · Cash · Mar 15, 2027',
-    'You’re no longer in this group. Share this so that a manager can record it.',
+    'You’re no longer in this group. Share this with a manager, who can record it if the group doesn’t have it yet.',
   ]);
 });
 
