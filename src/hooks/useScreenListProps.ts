@@ -14,8 +14,7 @@ export function useScreenListProps(onRefresh?: () => unknown): ScrollViewProps {
     contentContainerStyle: {
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.xs,
-      paddingBottom:
-        spacing.lg + Math.max(insets.bottom, sizes.tabBarOverlap),
+      paddingBottom: spacing.lg + Math.max(insets.bottom, sizes.tabBarOverlap),
     },
   };
 }
